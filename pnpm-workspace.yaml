@@ -1,0 +1,6 @@
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+savePrefix: ''
+autoInstallPeers: false
+onlyBuiltDependencies:
+  - esbuild

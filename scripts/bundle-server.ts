@@ -1,0 +1,33 @@
+// Bundles the server's entry points into dist/. Tests use the same bundles for the child process and the thread.
+import { existsSync } from 'node:fs';
+import { build } from 'esbuild';
+import { packageFile } from '../server/paths';
+
+const NODE_ENTRIES = {
+  cli: 'server/cli.ts',
+  'media-process': 'server/media/process.ts',
+  'database-thread': 'server/db/embedded-thread.ts',
+};
+
+export async function bundleServer(): Promise<void> {
+  await build({
+    absWorkingDir: packageFile(''),
+    entryPoints: Object.fromEntries(Object.entries(NODE_ENTRIES).filter(([, path]) => existsSync(packageFile(path)))),
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    packages: 'external',
+    sourcemap: true,
+  });
+  if (!existsSync(packageFile('server/sandbox/page/main.ts'))) return;
+  await build({
+    absWorkingDir: packageFile(''),
+    entryPoints: ['server/sandbox/page/main.ts', 'server/sandbox/page/index.html', 'server/sandbox/page/style.css'],
+    outdir: 'dist/sandbox',
+    bundle: true,
+    format: 'esm',
+    loader: { '.html': 'copy' },
+  });
+}

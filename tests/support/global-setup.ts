@@ -1,0 +1,3 @@
+import { bundleServer } from '@/scripts/bundle-server';
+
+export default bundleServer;
