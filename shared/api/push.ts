@@ -1,0 +1,4 @@
+// Endpoints for push notifications.
+import type { EndpointTable } from './endpoint';
+
+export const pushEndpoints = {} as const satisfies EndpointTable;

@@ -1,0 +1,4 @@
+// Endpoints for daily figures.
+import type { EndpointTable } from './endpoint';
+
+export const statEndpoints = {} as const satisfies EndpointTable;
