@@ -11,6 +11,8 @@ export const TOTAL_RING_MS = 60 * SECOND;
 export const TURN_MS = 20 * SECOND;
 /** An app that has not acknowledged a ring by now is taken to be out of reach, though it may still win. */
 export const ACKNOWLEDGE_MS = 3 * SECOND;
+/** The most members that one call rings at a time. */
+const MOST_RUNG = 100;
 
 /** An inbound call rings the number's team, unless the number is closed or no assignee is available. */
 export function routeInbound(context: Context, open: boolean): void {
@@ -85,6 +87,7 @@ export function followPlan(context: Context, seat: SeatName, hunt: Hunt, plan: R
     .filter(({ id }) => latest.get(id)?.state !== 'ringing' && !busy.has(id))
     .filter((member) => !rotating || lastRung(member) === 0 || due(context, lastRung(member) + TURN_MS))
     .sort((one, other) => lastRung(one) - lastRung(other))
+    .slice(0, MOST_RUNG - plan.turns.filter(({ state }) => state === 'ringing').length)
     .map(({ id }) => id);
   if (wantsAnother && next.length > 0) {
     // They count as busy until the answer says otherwise, so that a `freed` which overtakes it is not lost.
