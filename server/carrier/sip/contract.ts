@@ -70,6 +70,10 @@ export interface TrunkHealth {
 
 export interface Trunk {
   readonly localPort: number;
+  /** The address given out in SIP and SDP. */
+  readonly localAddress: string;
+  /** Sets or changes the carrier. An IP address takes effect at once. */
+  setPeer(peer: { host: string; port?: number }): void;
   /** Until a handler is set, calls are refused with 503. */
   onIncoming(handler: (call: IncomingSipCall) => void): void;
   dial(dialling: Dialling, listener: (event: SipEvent) => void): SipCall;
