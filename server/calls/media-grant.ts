@@ -1,0 +1,39 @@
+// Short-lived credentials for media sessions and for the operator's TURN server.
+import { createHmac } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import type { IceServer, MediaGrant } from '@/shared/live-call';
+import { ApiError } from '../http/api-error';
+import type { Platform } from '../platform';
+
+const TOKEN_SECONDS = 15 * 60;
+
+export function createMediaGrants({ settings, keyFor }: Platform) {
+  const key = keyFor('media token');
+
+  /** coturn's `use-auth-secret` scheme. A relay is renewed with the same credential, so it must outlast a call. */
+  function iceServers(deviceId: string, expiresAt: number): IceServer[] {
+    if (!settings.TURN_URL) return [];
+    const username = `${expiresAt + settings.DIAL_MAX_CALL_MINUTES * 60}:${deviceId}`;
+    const credential = createHmac('sha1', settings.TURN_SECRET ?? '').update(username).digest('base64');
+    return [{ urls: settings.TURN_URL, username, credential }];
+  }
+
+  return {
+    async grant(deviceId: string): Promise<MediaGrant> {
+      const expiresAt = Math.floor(Date.now() / 1000) + TOKEN_SECONDS;
+      const token = await new SignJWT().setProtectedHeader({ alg: 'HS256' }).setSubject(deviceId).setExpirationTime(expiresAt).sign(key);
+      return { token, iceServers: iceServers(deviceId, expiresAt), expiresAt: new Date(expiresAt * 1000).toISOString() };
+    },
+
+    async check(token: string, deviceId: string): Promise<void> {
+      try {
+        await jwtVerify(token, key, { algorithms: ['HS256'], subject: deviceId });
+      } catch (error) {
+        if (!(error instanceof errors.JOSEError)) throw error;
+        throw new ApiError(403, 'media_token_refused', 'The media token is not valid or has expired. Get a new one.');
+      }
+    },
+  };
+}
+
+export type MediaGrants = ReturnType<typeof createMediaGrants>;
