@@ -29,6 +29,8 @@ export type ServerEvent =
   | { type: 'call.state'; call: Call }
   /** Sent to the members who should be told: once when missed, and again if a message is left. */
   | { type: 'call.missed'; call: Call }
+  /** Sent to Admins when a member dials an emergency number. */
+  | { type: 'emergency'; text: string }
   | { type: 'reach.check'; check: ReachCheck }
   | { type: 'message.status'; message: Message }
   | { type: 'number.state'; number: PhoneNumber }

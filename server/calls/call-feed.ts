@@ -43,7 +43,8 @@ export class CallFeed {
     const { callLog, log } = this.services;
     const found = callLog.matchContact(this.subject.workspaceId, remote).then(
       (contact) => void (this.contact = contact),
-      (error: unknown) => log.warn({ err: error, callId: this.subject.id }, 'The caller could not be matched to a contact'),
+      (error: unknown) =>
+        log.warn({ err: error, callId: this.subject.id }, 'The caller could not be matched to a contact'),
     );
     this.named = Promise.race([found, new Promise((resolve) => setTimeout(resolve, NAME_WAIT_MS).unref())]);
     await found;
@@ -51,12 +52,19 @@ export class CallFeed {
 
   /** The view as the member has it, or would if their app were rung. */
   liveFor(flow: Flow, world: World, memberId: string): LiveCall {
-    return { ...this.dress(viewOf(flow, world, memberId) ?? lastViewOf(flow, world, memberId)), revision: this.revision };
+    return {
+      ...this.dress(viewOf(flow, world, memberId) ?? lastViewOf(flow, world, memberId)),
+      revision: this.revision,
+    };
   }
 
   private dress(view: MemberView): Shown {
     const { number } = this.subject;
-    return { ...view, contact: this.contact, number: number && { id: number.id, e164: number.e164, label: number.label } };
+    return {
+      ...view,
+      contact: this.contact,
+      number: number && { id: number.id, e164: number.e164, label: number.label },
+    };
   }
 
   update(flow: Flow, world: World, record: () => Call | null, finished: boolean): void {
@@ -87,7 +95,8 @@ export class CallFeed {
 
     const onCall = membersOnCall(flow);
     for (const memberId of new Set([...onCall, ...this.onCall])) {
-      if (onCall.has(memberId) !== this.onCall.has(memberId)) presence.setOnCall(workspaceId, memberId, id, onCall.has(memberId));
+      if (onCall.has(memberId) !== this.onCall.has(memberId))
+        presence.setOnCall(workspaceId, memberId, id, onCall.has(memberId));
     }
     this.onCall = onCall;
     this.reportCheck(flow);
@@ -98,18 +107,26 @@ export class CallFeed {
     const { workspaceId } = this.subject;
     const rings = live.phase === 'ringing';
     const audience = { to: 'members' as const, memberIds: [memberId] };
-    events.emit(workspaceId, audience, rings && !wasRinging ? { type: 'call.ringing', call: record(), live } : { type: 'call.live', live });
+    events.emit(
+      workspaceId,
+      audience,
+      rings && !wasRinging ? { type: 'call.ringing', call: record(), live } : { type: 'call.live', live },
+    );
     if (rings === wasRinging) return;
-    void this.named.then(() => waker[rings ? 'ring' : 'stop'](workspaceId, memberId, { ...live, contact: this.contact }));
+    void this.named.then(() =>
+      waker[rings ? 'ring' : 'stop'](workspaceId, memberId, { ...live, contact: this.contact }),
+    );
   }
 
   private reportCheck(flow: Flow): void {
     const { id, workspaceId, watcherId } = this.subject;
     const [memberId] = Object.keys(flow.parts);
-    const purpose = flow.stage.name === 'check' ? (flow.stage.code === TEST_KEY ? 'test' : 'verify') : this.check?.purpose;
+    const purpose =
+      flow.stage.name === 'check' ? (flow.stage.code === TEST_KEY ? 'test' : 'verify') : this.check?.purpose;
     if (!purpose || !memberId) return;
     const waiting = flow.legs.some((leg) => leg.kind === 'app');
-    const devices = purpose === 'test' ? (this.services.directory.office(workspaceId)?.members.get(memberId)?.devices ?? []) : [];
+    const devices =
+      purpose === 'test' ? (this.services.directory.office(workspaceId)?.members.get(memberId)?.devices ?? []) : [];
     const check: ReachCheck = {
       id,
       memberId,
@@ -124,6 +141,10 @@ export class CallFeed {
     };
     if (isDeepStrictEqual(check, this.check)) return;
     this.check = check;
-    this.services.events.emit(workspaceId, { to: 'members', memberIds: [memberId, watcherId ?? memberId] }, { type: 'reach.check', check });
+    this.services.events.emit(
+      workspaceId,
+      { to: 'members', memberIds: [memberId, watcherId ?? memberId] },
+      { type: 'reach.check', check },
+    );
   }
 }

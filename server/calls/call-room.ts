@@ -40,7 +40,11 @@ export class CallRoom {
     const mediaId = appMediaId(memberId, clientId);
     if (!this.apps.has(mediaId)) {
       if ([...this.apps.values()].filter((app) => app.memberId === memberId).length >= MOST_APPS_PER_MEMBER) {
-        throw new ApiError(429, 'too_many_apps', `At most ${MOST_APPS_PER_MEMBER} of your apps can join one call. Close a few tabs.`);
+        throw new ApiError(
+          429,
+          'too_many_apps',
+          `At most ${MOST_APPS_PER_MEMBER} of your apps can join one call. Close a few tabs.`,
+        );
       }
       this.apps.set(mediaId, { memberId, clientId, used: false });
     }
@@ -61,7 +65,9 @@ export class CallRoom {
   /** Closes the media of apps that lost the call or left it. */
   dropIdleApps(flow: Flow, seesCall: (memberId: string) => boolean): void {
     for (const [mediaId, app] of this.apps) {
-      const wanted = flow.legs.some((leg) => leg.kind === 'app' && leg.memberId === app.memberId && (leg.clientId ?? app.clientId) === app.clientId);
+      const wanted = flow.legs.some(
+        (leg) => leg.kind === 'app' && leg.memberId === app.memberId && (leg.clientId ?? app.clientId) === app.clientId,
+      );
       app.used ||= wanted;
       if (wanted || (!app.used && seesCall(app.memberId))) continue;
       this.apps.delete(mediaId);

@@ -7,23 +7,32 @@ import type { Effect, FlowEvent } from './flow/events';
 import { changeMember, tryPin } from './member-phone';
 import type { CallServices } from './services';
 
-type ErrandName = 'check_pin' | 'vet_number' | 'set_status' | 'mark_heard' | 'phone_verified' | 'greeting_recorded' | 'discard_audio';
+type ErrandName =
+  'check_pin' | 'vet_number' | 'set_status' | 'mark_heard' | 'phone_verified' | 'greeting_recorded' | 'discard_audio';
 export type Errand = Extract<Effect, { type: ErrandName }>;
 
 /** Gives the event that answers the errand, if the flow waits for one. */
-export async function runErrand(services: CallServices, { id, workspaceId, number }: FeedSubject, errand: Errand): Promise<FlowEvent | void> {
+export async function runErrand(
+  services: CallServices,
+  { id, workspaceId, number }: FeedSubject,
+  errand: Errand,
+): Promise<FlowEvent | void> {
   const { callLog, settings } = services;
   switch (errand.type) {
     case 'check_pin': {
       const verdict = await tryPin(services, workspaceId, errand.memberId, errand.pin);
       if (verdict !== 'right') return { type: 'pin_checked', result: { right: false, locked: verdict === 'locked' } };
       const numberIds = number ? [number.id] : [];
-      const [lastMissed, messages] = await Promise.all([callLog.lastMissed(workspaceId, numberIds), callLog.newVoicemail(workspaceId, numberIds)]);
+      const [lastMissed, messages] = await Promise.all([
+        callLog.lastMissed(workspaceId, numberIds),
+        callLog.newVoicemail(workspaceId, numberIds),
+      ]);
       return { type: 'pin_checked', result: { right: true, lastMissed, messages } };
     }
     case 'vet_number': {
       const read = readNumber(errand.digits, number?.country ?? '');
-      const allowed = 'e164' in read && read.e164 !== number?.e164 && !services.gate.checkDestination(workspaceId, read.e164);
+      const allowed =
+        'e164' in read && read.e164 !== number?.e164 && !services.gate.checkDestination(workspaceId, read.e164);
       const free = allowed && (await services.reservations.take(errand.memberId, id));
       return { type: 'number_vetted', remote: free ? read.e164 : null };
     }

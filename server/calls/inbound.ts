@@ -13,7 +13,11 @@ import { setupOf, type Switchboard } from './switchboard';
 const NAME_WAIT_MS = 10;
 const ROTATION_MS = 30 * 24 * 3_600_000;
 
-export async function receiveCall(services: CallServices, switchboard: Switchboard, sip: IncomingSipCall): Promise<void> {
+export async function receiveCall(
+  services: CallServices,
+  switchboard: Switchboard,
+  sip: IncomingSipCall,
+): Promise<void> {
   const { directory, log } = services;
   const number = directory.activeNumber(sip.to);
   if (!number?.voice) return sip.refuse(404);
@@ -32,10 +36,17 @@ export async function receiveCall(services: CallServices, switchboard: Switchboa
   }
 }
 
-async function route({ directory, cluster, clock, settings }: CallServices, call: RunningCall, number: PhoneNumber, sip: IncomingSipCall): Promise<void> {
+async function route(
+  { directory, cluster, clock, settings }: CallServices,
+  call: RunningCall,
+  number: PhoneNumber,
+  sip: IncomingSipCall,
+): Promise<void> {
   const common = { id: call.subject.id, kind: 'outside', line: number.e164, record: number.recording } as const;
   const members = directory.office(number.workspaceId)?.members;
-  const visitor = number.assignees.map((memberId) => members?.get(memberId)).find((member) => member?.pin === 'set' && sip.from !== null && member.forwardPhone === sip.from);
+  const visitor = number.assignees
+    .map((memberId) => members?.get(memberId))
+    .find((member) => member?.pin === 'set' && sip.from !== null && member.forwardPhone === sip.from);
   if (visitor) {
     await call.receive(sip);
     return call.start(setupOf({ ...common, direction: 'outbound' }), { type: 'phone_menu', memberId: visitor.id });
@@ -46,8 +57,18 @@ async function route({ directory, cluster, clock, settings }: CallServices, call
     Promise.race([call.nameRemote(sip.from), sleep(NAME_WAIT_MS)]),
   ]);
   const greetingFile = number.greetingId && audioFile(settings.RECORDINGS_DIR, 'greeting', number.greetingId);
-  call.start(setupOf({ ...common, direction: 'inbound', remote: sip.from, strategy: number.ringStrategy, rotation: turn - 1, greetingFile }), {
-    type: 'inbound',
-    open: isOpen(number.hours, clock.now()),
-  });
+  call.start(
+    setupOf({
+      ...common,
+      direction: 'inbound',
+      remote: sip.from,
+      strategy: number.ringStrategy,
+      rotation: turn - 1,
+      greetingFile,
+    }),
+    {
+      type: 'inbound',
+      open: isOpen(number.hours, clock.now()),
+    },
+  );
 }

@@ -106,7 +106,9 @@ export class Journal {
     const heartbeatAt = new Date(clock.now());
     await db
       .insert(liveCalls)
-      .values(entries.map(({ id, facts, dialogs }) => ({ id, facts, dialogs, heartbeatAt, serverId: cluster.serverId })))
+      .values(
+        entries.map(({ id, facts, dialogs }) => ({ id, facts, dialogs, heartbeatAt, serverId: cluster.serverId })),
+      )
       .onConflictDoUpdate({
         target: liveCalls.id,
         set: { facts: sql`excluded.facts`, dialogs: sql`excluded.dialogs`, heartbeatAt, serverId: cluster.serverId },
@@ -128,7 +130,10 @@ export class Journal {
     const { db, cluster, clock } = this.platform;
     this.beating ??= this.guarded(async () => {
       if (this.open.size > 0) {
-        await db.update(liveCalls).set({ heartbeatAt: new Date(clock.now()) }).where(eq(liveCalls.serverId, cluster.serverId));
+        await db
+          .update(liveCalls)
+          .set({ heartbeatAt: new Date(clock.now()) })
+          .where(eq(liveCalls.serverId, cluster.serverId));
       }
       if (++this.beats % ORPHAN_SEARCH_EVERY === 0) await this.adoptOrphans();
     }).then(() => void (this.beating = null));
@@ -136,10 +141,17 @@ export class Journal {
 
   async adoptOrphans(): Promise<void> {
     const { db, cluster, settings, log } = this.platform;
-    const owners = await db.selectDistinct({ serverId: liveCalls.serverId }).from(liveCalls).where(ne(liveCalls.serverId, cluster.serverId));
+    const owners = await db
+      .selectDistinct({ serverId: liveCalls.serverId })
+      .from(liveCalls)
+      .where(ne(liveCalls.serverId, cluster.serverId));
     for (const { serverId } of owners) {
       if (!(await cluster.isGone(serverId))) continue;
-      const rows = await db.update(liveCalls).set({ serverId: cluster.serverId }).where(eq(liveCalls.serverId, serverId)).returning();
+      const rows = await db
+        .update(liveCalls)
+        .set({ serverId: cluster.serverId })
+        .where(eq(liveCalls.serverId, serverId))
+        .returning();
       for (const { id, facts, dialogs, heartbeatAt } of rows) {
         log.warn({ callId: id }, 'Closing a call whose server stopped');
         for (const dialog of dialogs) this.trunk.hangUpOrphan(dialog);

@@ -14,15 +14,25 @@ export function createMediaGrants({ settings, keyFor }: Platform) {
   function iceServers(deviceId: string, expiresAt: number): IceServer[] {
     if (!settings.TURN_URL) return [];
     const username = `${expiresAt + settings.DIAL_MAX_CALL_MINUTES * 60}:${deviceId}`;
-    const credential = createHmac('sha1', settings.TURN_SECRET ?? '').update(username).digest('base64');
+    const credential = createHmac('sha1', settings.TURN_SECRET ?? '')
+      .update(username)
+      .digest('base64');
     return [{ urls: settings.TURN_URL, username, credential }];
   }
 
   return {
     async grant(deviceId: string): Promise<MediaGrant> {
       const expiresAt = Math.floor(Date.now() / 1000) + TOKEN_SECONDS;
-      const token = await new SignJWT().setProtectedHeader({ alg: 'HS256' }).setSubject(deviceId).setExpirationTime(expiresAt).sign(key);
-      return { token, iceServers: iceServers(deviceId, expiresAt), expiresAt: new Date(expiresAt * 1000).toISOString() };
+      const token = await new SignJWT()
+        .setProtectedHeader({ alg: 'HS256' })
+        .setSubject(deviceId)
+        .setExpirationTime(expiresAt)
+        .sign(key);
+      return {
+        token,
+        iceServers: iceServers(deviceId, expiresAt),
+        expiresAt: new Date(expiresAt * 1000).toISOString(),
+      };
     },
 
     async check(token: string, deviceId: string): Promise<void> {

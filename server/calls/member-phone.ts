@@ -6,12 +6,25 @@ import type { Platform } from '../platform';
 
 type MemberChanges = Partial<Pick<typeof members.$inferInsert, 'status' | 'forwardPhone' | 'pinHash' | 'pinFailures'>>;
 
-export async function changeMember({ db, directory }: Platform, workspaceId: string, memberId: string, changes: MemberChanges): Promise<void> {
-  await db.update(members).set(changes).where(and(eq(members.id, memberId), eq(members.workspaceId, workspaceId)));
+export async function changeMember(
+  { db, directory }: Platform,
+  workspaceId: string,
+  memberId: string,
+  changes: MemberChanges,
+): Promise<void> {
+  await db
+    .update(members)
+    .set(changes)
+    .where(and(eq(members.id, memberId), eq(members.workspaceId, workspaceId)));
   await directory.reload(workspaceId);
 }
 
-export async function tryPin(platform: Platform, workspaceId: string, memberId: string, pin: string): Promise<'right' | 'wrong' | 'locked'> {
+export async function tryPin(
+  platform: Platform,
+  workspaceId: string,
+  memberId: string,
+  pin: string,
+): Promise<'right' | 'wrong' | 'locked'> {
   // The attempt is counted before it is checked, so that calls made side by side get no extra guesses.
   const [attempt] = await platform.db
     .update(members)

@@ -22,7 +22,9 @@ export async function closeOrphan(facts: CallFacts, lastAlive: Date, recordingsD
     voicemailSec: voicemailSec || null,
     recorded: existsSync(audioFile(recordingsDir, 'recording', facts.id)),
     members: facts.members.map((member) =>
-      member.memberId === facts.memberId && member.talked ? { ...member, talkSec: Math.max(0, member.talkSec + uncredited) } : member,
+      member.memberId === facts.memberId && member.talked
+        ? { ...member, talkSec: Math.max(0, member.talkSec + uncredited) }
+        : member,
     ),
     timeline: [...facts.timeline, { type: 'ended', how: 'server_stopped', at: endedAt }],
   };

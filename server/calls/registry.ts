@@ -68,7 +68,9 @@ export class Registry {
 
   /** Oldest first. */
   waitingFor(memberId: string): RegisteredCall[] {
-    return [...this.calls.values()].filter(({ awaited }) => awaited.includes(memberId)).sort((one, other) => one.startedAt - other.startedAt);
+    return [...this.calls.values()]
+      .filter(({ awaited }) => awaited.includes(memberId))
+      .sort((one, other) => one.startedAt - other.startedAt);
   }
 
   private ownedBy(serverId: string): RegisteredCall[] {
@@ -76,7 +78,9 @@ export class Registry {
   }
 
   private take({ views, finished, ...summary }: CallUpdate, serverId: string): void {
-    const call = Object.assign(this.calls.get(summary.id) ?? { views: new Map<string, LiveCall>() }, summary, { serverId });
+    const call = Object.assign(this.calls.get(summary.id) ?? { views: new Map<string, LiveCall>() }, summary, {
+      serverId,
+    });
     this.calls.set(call.id, call);
     for (const [memberId, view] of Object.entries(views)) {
       if (view.phase === 'ended') {

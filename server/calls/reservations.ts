@@ -11,7 +11,11 @@ export class Reservations {
   }
 
   /** Takes every member who is free, or only the first. */
-  async claim(memberIds: string[], callId: string, firstOnly: boolean): Promise<{ granted: string[]; refused: string[] }> {
+  async claim(
+    memberIds: string[],
+    callId: string,
+    firstOnly: boolean,
+  ): Promise<{ granted: string[]; refused: string[] }> {
     const results = firstOnly ? [] : await Promise.all(memberIds.map((memberId) => this.take(memberId, callId)));
     for (const memberId of firstOnly ? memberIds : []) {
       results.push(await this.take(memberId, callId));

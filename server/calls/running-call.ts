@@ -155,10 +155,17 @@ export class RunningCall {
     this.room.dropIdleApps(flow, (memberId) => this.feed.sees(memberId));
     this.releaseAllBut(membersHeld(flow));
     this.cancelTimer();
-    if (flow.wakeAt !== null) this.cancelTimer = clock.after(flow.wakeAt - clock.now(), () => this.dispatch({ type: 'tick' }));
+    if (flow.wakeAt !== null)
+      this.cancelTimer = clock.after(flow.wakeAt - clock.now(), () => this.dispatch({ type: 'tick' }));
     if (finished) return void this.wrapUp();
     // A call that ends with a message is logged once its file is complete.
-    const loggedAs = [flow.stage.name, flow.answeredAt, flow.serving?.memberId, flow.serving?.leg, flow.recorded].join();
+    const loggedAs = [
+      flow.stage.name,
+      flow.answeredAt,
+      flow.serving?.memberId,
+      flow.serving?.leg,
+      flow.recorded,
+    ].join();
     if (loggedAs !== this.loggedAs && flow.voicemailMs === null) this.stored = this.writeJournal(true);
     this.loggedAs = loggedAs;
   }
@@ -176,12 +183,17 @@ export class RunningCall {
       case 'send_digits':
         return this.room.media.sendDigits(effect.legId, effect.digits);
       case 'claim':
-        return void this.services.reservations.claim(effect.memberIds, this.subject.id, effect.firstOnly).then((answer) => {
-          this.reserve(answer.granted);
-          this.dispatch({ type: 'claimed', huntId: effect.huntId, ...answer });
-        });
+        return void this.services.reservations
+          .claim(effect.memberIds, this.subject.id, effect.firstOnly)
+          .then((answer) => {
+            this.reserve(answer.granted);
+            this.dispatch({ type: 'claimed', huntId: effect.huntId, ...answer });
+          });
       case 'step':
-        this.log[effect.step.type === 'started' || effect.step.type === 'ended' ? 'info' : 'debug'](effect.step, `Call ${effect.step.type}`);
+        this.log[effect.step.type === 'started' || effect.step.type === 'ended' ? 'info' : 'debug'](
+          effect.step,
+          `Call ${effect.step.type}`,
+        );
         if (this.timeline.length < LONGEST_TIMELINE || effect.step.type === 'ended') {
           this.timeline.push({ ...effect.step, at: new Date(world.now).toISOString() });
         }
@@ -200,11 +212,13 @@ export class RunningCall {
   private dial({ legId, to, forwardedTo }: Extract<Effect, { type: 'dial' }>, flow: Flow, world: World): void {
     const { line, remote } = flow.setup;
     const { number, emergency } = this.subject;
-    const showsCaller = forwardedTo && line && remote && isE164(remote) && this.services.settings.FORWARD_CALLER_ID === 'caller';
+    const showsCaller =
+      forwardedTo && line && remote && isE164(remote) && this.services.settings.FORWARD_CALLER_ID === 'caller';
     const outside = flow.seats.far.legId === legId;
     const role = !outside ? 'own_phone' : emergency ? 'emergency' : 'outside';
     void this.sip.dial(legId, showsCaller ? { to, from: remote, divertedBy: line } : { to, from: line }, role);
-    if (forwardedTo && number) this.services.alerts.forwarded(number, forwardedTo, this.feed.liveFor(flow, world, forwardedTo));
+    if (forwardedTo && number)
+      this.services.alerts.forwarded(number, forwardedTo, this.feed.liveFor(flow, world, forwardedTo));
   }
 
   private async runErrand(errand: Errand): Promise<void> {
@@ -235,7 +249,11 @@ export class RunningCall {
 
   private writeJournal(forLog: boolean, finished = false): Promise<void> {
     const { id } = this.subject;
-    return this.services.journal.write(id, () => ({ id, facts: this.facts(), dialogs: this.sip.dialogs, finished }), forLog);
+    return this.services.journal.write(
+      id,
+      () => ({ id, facts: this.facts(), dialogs: this.sip.dialogs, finished }),
+      forLog,
+    );
   }
 
   /** Ends a call whose flow can't be run any further, leaving nothing behind. */
@@ -245,7 +263,13 @@ export class RunningCall {
     if (this.flow) {
       const { endedAt, ending } = this.flow;
       const world = this.world();
-      this.flow = { ...this.flow, stage: { name: 'over' }, legs: [], endedAt: endedAt ?? world.now, ending: ending ?? 'server_stopped' };
+      this.flow = {
+        ...this.flow,
+        stage: { name: 'over' },
+        legs: [],
+        endedAt: endedAt ?? world.now,
+        ending: ending ?? 'server_stopped',
+      };
       this.flow.seats.near.hunt = null;
       this.feed.update(this.flow, world, () => null, true);
     }

@@ -53,7 +53,11 @@ export class SipLegs {
   }
 
   /** An emergency call is neither judged nor paced. */
-  async dial(legId: string, dialling: Omit<Dialling, 'rtpPort'>, role: 'emergency' | 'outside' | 'own_phone'): Promise<void> {
+  async dial(
+    legId: string,
+    dialling: Omit<Dialling, 'rtpPort'>,
+    role: 'emergency' | 'outside' | 'own_phone',
+  ): Promise<void> {
     const { gate, trunk } = this.services;
     const { room, workspaceId } = this.owner;
     const leg: SipLeg = {};

@@ -42,7 +42,8 @@ export class Switchboard {
     const { reservations, directory, cluster, registry } = services;
     reservations.onFreed((memberId) => this.offerAround(memberId));
     directory.onReload((workspaceId) => {
-      for (const call of this.calls.values()) if (call.subject.workspaceId === workspaceId) call.dispatch({ type: 'tick' });
+      for (const call of this.calls.values())
+        if (call.subject.workspaceId === workspaceId) call.dispatch({ type: 'tick' });
     });
     cluster.onServerGone(() => {
       const awaited = [...this.calls.keys()].flatMap((id) => registry.find(id)?.awaited ?? []);
@@ -69,12 +70,16 @@ export class Switchboard {
     const room = CallRoom.open(media);
     if (room) return room;
     const [oldest] = this.drafts.values();
-    if (!oldest) throw new ApiError(503, 'at_capacity', 'The server is carrying as many calls as it can. Try again in a moment.');
+    if (!oldest)
+      throw new ApiError(503, 'at_capacity', 'The server is carrying as many calls as it can. Try again in a moment.');
     void this.closeDraft(oldest);
     return this.openRoom();
   }
 
-  add(subject: Omit<CallSubject, 'caller' | 'emergency' | 'watcherId'> & Partial<CallSubject>, room: CallRoom): RunningCall {
+  add(
+    subject: Omit<CallSubject, 'caller' | 'emergency' | 'watcherId'> & Partial<CallSubject>,
+    room: CallRoom,
+  ): RunningCall {
     const call = new RunningCall(this.services, { caller: null, emergency: false, watcherId: null, ...subject }, room);
     this.calls.set(subject.id, call);
     void call.finished.then(() => this.calls.delete(subject.id));
@@ -83,7 +88,8 @@ export class Switchboard {
 
   openDraft(workspaceId: string, memberId: string, clientId: string): Draft {
     const own = [...this.drafts.values()].filter((draft) => draft.memberId === memberId);
-    const replaced = own.find((draft) => draft.clientId === clientId) ?? (own.length >= DRAFTS_PER_MEMBER ? own[0] : undefined);
+    const replaced =
+      own.find((draft) => draft.clientId === clientId) ?? (own.length >= DRAFTS_PER_MEMBER ? own[0] : undefined);
     if (replaced) void this.closeDraft(replaced);
     const room = this.openRoom();
     const cancelTimer = this.services.clock.after(DRAFT_MS, () => void this.closeDraft(draft));
@@ -106,7 +112,14 @@ export class Switchboard {
   }
 
   private announce({ id, workspaceId }: Draft, finished: boolean): void {
-    this.services.registry.publish({ id, workspaceId, startedAt: this.services.clock.now(), awaited: [], views: {}, finished });
+    this.services.registry.publish({
+      id,
+      workspaceId,
+      startedAt: this.services.clock.now(),
+      awaited: [],
+      views: {},
+      finished,
+    });
   }
 
   /** Takes no new calls, and resolves when the present ones have ended. */

@@ -67,7 +67,7 @@ export const callEndpoints = {
     summary: "Call a number, from the app or by ringing the member's own phone first",
     access: 'member',
     body: placing.extend({
-      numberId: z.string().max(64),
+      numberId: z.string().max(64).default(''),
       remote: z.string().max(100),
       leg: z.enum(['app', 'phone']).default('app'),
     }),
@@ -94,6 +94,11 @@ export const callEndpoints = {
     body: placing.extend({ numberId: id }),
     reply: z.object({ id }),
     socket: true,
+  },
+  'POST /calls/emergency': {
+    summary: 'Tell the Admins of an emergency number that the app did not send to the trunk',
+    access: 'member',
+    body: z.object({ digits: z.string().regex(/^\d{2,6}$/), outcome: z.enum(['own_dialler', 'refused']) }),
   },
   'POST /calls/:id/actions': {
     summary: 'Act on a live call. Every action can be repeated safely',

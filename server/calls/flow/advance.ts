@@ -3,7 +3,19 @@ import type { LegEnding } from '@/shared/model';
 import type { SipEnding } from '../../carrier/sip/contract';
 import { STALL_MS } from '../../media/contract';
 import { checkKey, checkPickedUp, finishSolo, phoneCheckFailed, settleCheck, settleSolo } from './checks';
-import { type Context, due, holderOf, isFlowing, legById, mediaIdOf, note, notify, partOf, seatsOf, SECOND } from './context';
+import {
+  type Context,
+  due,
+  holderOf,
+  isFlowing,
+  legById,
+  mediaIdOf,
+  note,
+  notify,
+  partOf,
+  seatsOf,
+  SECOND,
+} from './context';
 import { act, type Seated } from './controls';
 import { outsidePartyLeft, settleConversation } from './conversation';
 import { endCall, settleVoicemail } from './ending';
@@ -68,15 +80,21 @@ function settleStage(context: Context): void {
 function settleLeg(context: Context, leg: Leg): void {
   const { flow } = context;
   if (leg.state === 'accepting' && isFlowing(flow, leg)) return takeSeat(context, leg);
-  if (leg.state === 'leaving') return !leg.sound || due(context, leg.until) ? dropLeg(context, leg, 'hung_up') : undefined;
+  if (leg.state === 'leaving')
+    return !leg.sound || due(context, leg.until) ? dropLeg(context, leg, 'hung_up') : undefined;
   if (leg.state === 'confirming' && !leg.sound) return loseContender(context, leg, 'no_key');
   if (due(context, leg.until)) {
     if (leg.kind === 'outside') return endCall(context, 'no_answer');
-    return loseContender(context, leg, leg.state === 'accepting' ? 'no_audio' : leg.state === 'confirming' ? 'no_key' : 'no_answer');
+    return loseContender(
+      context,
+      leg,
+      leg.state === 'accepting' ? 'no_audio' : leg.state === 'confirming' ? 'no_key' : 'no_answer',
+    );
   }
   if (leg.state !== 'connected') return;
   if (due(context, leg.cutAt)) return endCall(context, 'cap_reached', 'goodbye');
-  if (leg.silentSince !== null && !leg.paused && due(context, leg.silentSince + DEAD_MEDIA_MS)) return loseHolder(context, leg);
+  if (leg.silentSince !== null && !leg.paused && due(context, leg.silentSince + DEAD_MEDIA_MS))
+    return loseHolder(context, leg);
   const seated = seatedAt(flow, leg);
   if (!seated || leg.kind !== 'phone' || flow.stage.name !== 'call') return;
   if (due(context, leg.keysUntil)) keysRanOut(context, seated);
@@ -147,7 +165,8 @@ function handle(context: Context, event: FlowEvent): void {
     case 'tick':
       return;
     case 'action':
-      if (event.action.action === 'hangup' && flow.stage.name === 'solo' && near) return finishSolo(context, flow.stage, near);
+      if (event.action.action === 'hangup' && flow.stage.name === 'solo' && near)
+        return finishSolo(context, flow.stage, near);
       return act(context, event);
     case 'claimed':
       for (const [, { hunt }] of seatsOf(flow)) {
@@ -189,7 +208,11 @@ function handle(context: Context, event: FlowEvent): void {
   }
 }
 
-function handleOnLeg(context: Context, leg: Leg, event: Exclude<Extract<FlowEvent, { legId: string }>, { type: 'flowing' | 'stalled' }>): void {
+function handleOnLeg(
+  context: Context,
+  leg: Leg,
+  event: Exclude<Extract<FlowEvent, { legId: string }>, { type: 'flowing' | 'stalled' }>,
+): void {
   const { flow, world } = context;
   const near = holderOf(flow, 'near');
   switch (event.type) {

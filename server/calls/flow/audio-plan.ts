@@ -6,11 +6,18 @@ import type { Flow, Leg, SeatName, World } from './state';
 const SILENCE: Source = { kind: 'silence' };
 const RINGBACK: Source = { kind: 'sound', id: 'ringback', clips: [], loop: [{ tone: 'ringback' }] };
 const MUSIC: Source = { kind: 'sound', id: 'music', clips: [], loop: [{ tone: 'music' }] };
-const RECONNECTING: Source = { kind: 'sound', id: 'reconnecting', clips: [{ prompt: 'reconnecting' }], loop: [{ tone: 'music' }] };
+const RECONNECTING: Source = {
+  kind: 'sound',
+  id: 'reconnecting',
+  clips: [{ prompt: 'reconnecting' }],
+  loop: [{ tone: 'music' }],
+};
 
 export function audioPlanOf(flow: Flow, world: World): AudioPlan {
   const hears = Object.fromEntries(flow.legs.map((leg) => [mediaIdOf(leg), sourceFor(flow, leg)]));
-  const listenForTones = flow.legs.filter((leg) => leg.kind === 'phone' && leg.state !== 'ringing').map((leg) => leg.id);
+  const listenForTones = flow.legs
+    .filter((leg) => leg.kind === 'phone' && leg.state !== 'ringing')
+    .map((leg) => leg.id);
   return { hears, listenForTones, record: recordingOf(flow, world, hears) };
 }
 
@@ -18,7 +25,8 @@ function sourceFor(flow: Flow, leg: Leg): Source {
   if (leg.sound) return { kind: 'sound', ...leg.sound };
   const seat = flow.seats[leg.seat];
   if (seat?.legId !== leg.id) return SILENCE;
-  if (flow.setup.kind === 'echo' || flow.stage.name === 'check') return seat.muted ? SILENCE : { kind: 'leg', legId: mediaIdOf(leg) };
+  if (flow.setup.kind === 'echo' || flow.stage.name === 'check')
+    return seat.muted ? SILENCE : { kind: 'leg', legId: mediaIdOf(leg) };
   if (flow.stage.name !== 'call') return SILENCE;
   const { consult } = flow.seats;
   if (leg.seat === 'far' && consult) return MUSIC;
@@ -50,10 +58,15 @@ function recordingOf(flow: Flow, world: World, hears: AudioPlan['hears']): Audio
   if (stage.name === 'voicemail' || stage.name === 'solo') {
     const speaker = stage.name === 'voicemail' ? far : near;
     if (stage.recordingSince === null || !speaker) return null;
-    return { file: world.audioFile(stage.name === 'voicemail' ? 'voicemail' : 'greeting', setup.id), legIds: [mediaIdOf(speaker)] };
+    return {
+      file: world.audioFile(stage.name === 'voicemail' ? 'voicemail' : 'greeting', setup.id),
+      legIds: [mediaIdOf(speaker)],
+    };
   }
   if (flow.recording !== 'on' || !near || !far || flow.seats.consult) return null;
   // Only what the two sides hear of each other is kept: nothing said while muted or on hold.
-  const legIds = [near, far].map((leg) => hears[mediaIdOf(leg)]).flatMap((source) => (source?.kind === 'leg' ? [source.legId] : []));
+  const legIds = [near, far]
+    .map((leg) => hears[mediaIdOf(leg)])
+    .flatMap((source) => (source?.kind === 'leg' ? [source.legId] : []));
   return legIds.length > 0 ? { file: world.audioFile('recording', setup.id), legIds } : null;
 }

@@ -55,7 +55,9 @@ function openingStage({ kind }: Setup, opening: Opening): Stage {
     case 'from_phone':
       return { name: 'call' };
     case 'from_app':
-      return kind === 'echo' || kind === 'greeting' ? { name: 'solo', prompted: false, recordingSince: null } : { name: 'call' };
+      return kind === 'echo' || kind === 'greeting'
+        ? { name: 'solo', prompted: false, recordingSince: null }
+        : { name: 'call' };
     case 'phone_menu':
       return { name: 'menu', step: { name: 'pin' }, pinTries: 0, ignored: 0, lastMissed: null, messages: [] };
     case 'verify':
@@ -76,7 +78,13 @@ function addFirstLegs(context: Context, opening: Opening): void {
   const { memberId } = opening;
   switch (opening.type) {
     case 'from_app':
-      near.legId = addLeg(context, { kind: 'app', seat: 'near', memberId, clientId: opening.clientId, state: 'connected' }).id;
+      near.legId = addLeg(context, {
+        kind: 'app',
+        seat: 'near',
+        memberId,
+        clientId: opening.clientId,
+        state: 'connected',
+      }).id;
       flow.flowing = [...opening.flowing];
       flow.serving = { memberId, leg: 'app', since: null };
       return;
@@ -96,6 +104,7 @@ function addFirstLegs(context: Context, opening: Opening): void {
         flow.phoneCheck = { e164: opening.phone, result: 'ringing' };
         ringPhone(context, 'near', memberId, opening.phone, 'test').until = world.now + OWN_PHONE_RINGS_MS;
       }
-      if (opening.type === 'ring_test') ringApp(context, 'near', memberId, 'test').until = world.now + TEST_RINGS_APP_MS;
+      if (opening.type === 'ring_test')
+        ringApp(context, 'near', memberId, 'test').until = world.now + TEST_RINGS_APP_MS;
   }
 }

@@ -15,7 +15,8 @@ const LONGEST_GREETING_MS = 60 * SECOND;
 
 export const TEST_KEY = '1';
 
-const codePrompt = ({ code }: CheckStage) => repeated(3, [pause(0.5), ...words(code === TEST_KEY ? 'test_call' : 'enter_code'), pause(6)]);
+const codePrompt = ({ code }: CheckStage) =>
+  repeated(3, [pause(0.5), ...words(code === TEST_KEY ? 'test_call' : 'enter_code'), pause(6)]);
 
 export function checkPickedUp(context: Context, check: CheckStage, leg: Leg): void {
   Object.assign(leg, { state: 'confirming', until: context.world.now + CONFIRM_MS });
@@ -33,12 +34,19 @@ export function checkKey(context: Context, check: CheckStage, leg: Leg, digit: s
     return say(context, leg, [...words('wrong_code'), ...codePrompt(check)]);
   }
   flow.phoneCheck.result = right ? 'confirmed' : 'wrong_code';
-  if (right && check.code !== TEST_KEY) effects.push({ type: 'phone_verified', memberId: leg.memberId, e164: flow.phoneCheck.e164 });
+  if (right && check.code !== TEST_KEY)
+    effects.push({ type: 'phone_verified', memberId: leg.memberId, e164: flow.phoneCheck.e164 });
   dropLeg(context, leg, 'hung_up', right ? 'confirmed' : 'goodbye');
 }
 
 export function phoneCheckFailed({ flow }: Context, how: LegEnding): void {
-  const results: Partial<Record<LegEnding, PhoneCheckResult>> = { no_key: 'no_key', no_answer: 'no_answer', busy: 'busy', declined: 'busy', blocked: 'blocked' };
+  const results: Partial<Record<LegEnding, PhoneCheckResult>> = {
+    no_key: 'no_key',
+    no_answer: 'no_answer',
+    busy: 'busy',
+    declined: 'busy',
+    blocked: 'blocked',
+  };
   if (flow.phoneCheck?.result === 'ringing') flow.phoneCheck.result = results[how] ?? 'unreachable';
 }
 
@@ -55,13 +63,15 @@ export function settleSolo(context: Context, solo: SoloStage, leg: Leg): void {
   const { flow, world } = context;
   const greeting = flow.setup.kind === 'greeting';
   if (!solo.prompted) {
-    if (!isFlowing(flow, leg)) return due(context, flow.startedAt + FIRST_AUDIO_MS) ? endCall(context, 'connection_lost') : undefined;
+    if (!isFlowing(flow, leg))
+      return due(context, flow.startedAt + FIRST_AUDIO_MS) ? endCall(context, 'connection_lost') : undefined;
     solo.prompted = true;
     flow.answeredAt = world.now;
     say(context, leg, [pause(0.3), ...words(greeting ? 'record_greeting' : 'echo_test'), { tone: 'beep' }]);
   }
   if (greeting && !leg.sound) solo.recordingSince ??= world.now;
-  const limit = solo.recordingSince === null ? flow.startedAt + LONGEST_ECHO_MS : solo.recordingSince + LONGEST_GREETING_MS;
+  const limit =
+    solo.recordingSince === null ? flow.startedAt + LONGEST_ECHO_MS : solo.recordingSince + LONGEST_GREETING_MS;
   if (due(context, limit)) finishSolo(context, solo, leg);
 }
 

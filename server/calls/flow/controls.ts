@@ -30,11 +30,19 @@ export function act(context: Context, { memberId, deviceId, clientId, action }: 
     case 'acknowledge':
       return app && acknowledge(context, app, deviceId);
     case 'answer':
-      if (app?.state === 'ringing') return void Object.assign(app, { state: 'accepting', clientId, until: world.now + ACCEPT_MS });
+      if (app?.state === 'ringing')
+        return void Object.assign(app, { state: 'accepting', clientId, until: world.now + ACCEPT_MS });
       if (own.some((leg) => leg.clientId === clientId)) return;
-      return refuse(context, 'call_taken', flow.stage.name === 'call' ? 'This call was answered elsewhere.' : 'This call is no longer ringing.');
+      return refuse(
+        context,
+        'call_taken',
+        flow.stage.name === 'call' ? 'This call was answered elsewhere.' : 'This call is no longer ringing.',
+      );
     case 'decline':
-      return decline(context, own.filter((leg) => leg !== holder));
+      return decline(
+        context,
+        own.filter((leg) => leg !== holder),
+      );
     case 'hangup':
       return holder ? leaveSeat(context, holder) : decline(context, own);
     case 'cancel_transfer':
@@ -93,7 +101,8 @@ function control(context: Context, seated: Seated, action: Control, clientId: st
       seated.seat.muted = action.on;
       return;
     case 'hold':
-      if (context.flow.answeredAt === null) return refuse(context, 'not_connected', 'The call has not been answered yet.');
+      if (context.flow.answeredAt === null)
+        return refuse(context, 'not_connected', 'The call has not been answered yet.');
       return setHold(context, seated, action.on);
     case 'dtmf':
       return sendDigits(context, seated.holder, action.digits);
@@ -116,19 +125,33 @@ export function sendDigits({ flow, effects }: Context, from: Leg, digits: string
   if (talksToFar && far?.kind === 'outside') effects.push({ type: 'send_digits', legId: far.id, digits });
 }
 
-export function transferTo(context: Context, { holder, memberId }: Seated, toMemberId: string, how: 'blind' | 'consult' | 'on_answer'): void {
+export function transferTo(
+  context: Context,
+  { holder, memberId }: Seated,
+  toMemberId: string,
+  how: 'blind' | 'consult' | 'on_answer',
+): void {
   const { flow, world } = context;
-  if (flow.setup.kind !== 'outside' || holder.seat !== 'near' || holder.kind === 'outside' || flow.answeredAt === null) {
+  if (
+    flow.setup.kind !== 'outside' ||
+    holder.seat !== 'near' ||
+    holder.kind === 'outside' ||
+    flow.answeredAt === null
+  ) {
     return refuse(context, 'not_transferable', 'Only an answered call with an outside party can be transferred.');
   }
   if (flow.seats.consult) {
     const asked = holderOf(flow, 'consult')?.memberId ?? flow.seats.consult.hunt?.plan?.memberId;
-    return asked === toMemberId ? undefined : refuse(context, 'transfer_under_way', 'Finish or cancel the present transfer first.');
+    return asked === toMemberId
+      ? undefined
+      : refuse(context, 'transfer_under_way', 'Finish or cancel the present transfer first.');
   }
   const target = world.member(toMemberId);
-  if (!target || toMemberId === memberId) return refuse(context, 'no_such_colleague', 'Choose another member of the workspace.');
+  if (!target || toMemberId === memberId)
+    return refuse(context, 'no_such_colleague', 'Choose another member of the workspace.');
   if (target.onCall) return refuse(context, 'member_busy', `${target.name} is on another call.`);
-  if (target.status !== 'available') return refuse(context, 'member_unavailable', `${target.name} is ${target.status}.`);
+  if (target.status !== 'available')
+    return refuse(context, 'member_unavailable', `${target.name} is ${target.status}.`);
   const from = { memberId, leg: holder.kind };
   if (how === 'blind') transferBlind(context, holder, from, toMemberId);
   else consult(context, from, toMemberId, how === 'on_answer');
@@ -154,5 +177,12 @@ export function moveToApp(context: Context, { holder, seat, memberId }: Seated, 
   if (rival) dropLeg(context, rival, 'cancelled');
   seat.hunt ??= newHunt(context, 'move', OWN_PHONE_RINGS_MS);
   if (clientId === null) return void ringApp(context, holder.seat, memberId, 'move');
-  addLeg(context, { kind: 'app', seat: holder.seat, memberId, clientId, state: 'accepting', until: context.world.now + MOVE_TO_APP_MS });
+  addLeg(context, {
+    kind: 'app',
+    seat: holder.seat,
+    memberId,
+    clientId,
+    state: 'accepting',
+    until: context.world.now + MOVE_TO_APP_MS,
+  });
 }

@@ -51,7 +51,9 @@ export function sendToVoicemail(context: Context, why: CallEnding): void {
   note(context, { type: 'voicemail' });
   answerLeg(context, caller);
   const { greetingFile } = flow.setup;
-  const greeting: Clip[] = greetingFile ? [{ file: greetingFile }] : words(why === 'after_hours' ? 'closed' : 'voicemail');
+  const greeting: Clip[] = greetingFile
+    ? [{ file: greetingFile }]
+    : words(why === 'after_hours' ? 'closed' : 'voicemail');
   say(context, caller, [pause(0.3), ...greeting, pause(0.3), { tone: 'beep' }]);
 }
 

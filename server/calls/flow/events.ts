@@ -14,7 +14,8 @@ export interface MemberAction {
   action: CallAction;
 }
 
-export type PinResult = { right: true; lastMissed: string | null; messages: NewVoicemail[] } | { right: false; locked: boolean };
+export type PinResult =
+  { right: true; lastMissed: string | null; messages: NewVoicemail[] } | { right: false; locked: boolean };
 
 export type FlowEvent =
   /** Time passed, or the world changed. */

@@ -8,11 +8,14 @@ export type FlowFacts = Omit<CallFacts, 'workspaceId' | 'numberId' | 'providerCa
 export const secondsOf = (ms: number) => Math.max(0, Math.round(ms / 1000));
 
 function stateOf({ stage, answeredAt, ending, voicemailMs, setup }: Flow): CallState {
-  if (stage.name !== 'over') return answeredAt !== null ? 'in_progress' : stage.name === 'voicemail' ? 'missed' : 'ringing';
+  if (stage.name !== 'over')
+    return answeredAt !== null ? 'in_progress' : stage.name === 'voicemail' ? 'missed' : 'ringing';
   if (voicemailMs !== null) return 'voicemail';
   if (answeredAt !== null) return 'completed';
-  const ourSideFailed = ending === 'blocked' || ending === 'cap_reached' || ending === 'connection_lost' || ending === 'server_stopped';
-  const failed = ending === 'carrier_failure' || ending === 'invalid_number' || (ourSideFailed && setup.direction === 'outbound');
+  const ourSideFailed =
+    ending === 'blocked' || ending === 'cap_reached' || ending === 'connection_lost' || ending === 'server_stopped';
+  const failed =
+    ending === 'carrier_failure' || ending === 'invalid_number' || (ourSideFailed && setup.direction === 'outbound');
   return failed ? 'failed' : 'missed';
 }
 

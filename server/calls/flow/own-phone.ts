@@ -47,11 +47,16 @@ export function confirmingKey(context: Context, leg: Leg, digit: string): void {
   if (!hunt) return;
   if (digit === '1') return takeSeat(context, leg);
   if (digit === '2') {
-    const rung = flow.legs.filter((other) => other.memberId === leg.memberId && other.state !== 'connected' && other.state !== 'leaving');
+    const rung = flow.legs.filter(
+      (other) => other.memberId === leg.memberId && other.state !== 'connected' && other.state !== 'leaving',
+    );
     return decline(context, rung);
   }
   if (digit !== '3') return;
-  const caller = flow.setup.kind === 'colleague' ? spelled(world.member(flow.serving?.memberId ?? '')?.name ?? '') : spokenNumber(flow.setup.remote);
+  const caller =
+    flow.setup.kind === 'colleague'
+      ? spelled(world.member(flow.serving?.memberId ?? '')?.name ?? '')
+      : spokenNumber(flow.setup.remote);
   say(context, leg, [...words('caller_is'), ...caller, pause(0.5), ...confirmation(context, hunt.reason)]);
 }
 
@@ -64,7 +69,8 @@ export function talkingKey(context: Context, seated: Seated, digit: string): voi
     return void Object.assign(holder, { keys: '*', keysUntil: context.world.now + CODE_MS });
   }
   Object.assign(holder, { keys: '', keysUntil: null });
-  if (digit === '*' || context.flow.answeredAt === null) return sendDigits(context, holder, digit === '*' ? '*' : `*${digit}`);
+  if (digit === '*' || context.flow.answeredAt === null)
+    return sendDigits(context, holder, digit === '*' ? '*' : `*${digit}`);
   if (digit === '4') {
     setHold(context, seated, !seat.holding);
     holder.sound = null;
@@ -90,8 +96,14 @@ function freeColleagues({ world }: Context, memberId: string): Reach[] {
   const assignees = new Set(world.assignees().map(({ id }) => id));
   return world
     .colleagues()
-    .filter(({ id, status, onCall, hasApp, phone }) => id !== memberId && status === 'available' && !onCall && (hasApp || phone))
-    .sort((one, other) => Number(assignees.has(other.id)) - Number(assignees.has(one.id)) || one.extension - other.extension);
+    .filter(
+      ({ id, status, onCall, hasApp, phone }) =>
+        id !== memberId && status === 'available' && !onCall && (hasApp || phone),
+    )
+    .sort(
+      (one, other) =>
+        Number(assignees.has(other.id)) - Number(assignees.has(one.id)) || one.extension - other.extension,
+    );
 }
 
 function offerColleagues(context: Context, { holder, seat, memberId }: Seated, first: Clip[]): void {
@@ -101,13 +113,15 @@ function offerColleagues(context: Context, { holder, seat, memberId }: Seated, f
   seat.choosing = flow.setup.kind === 'outside' && holder.seat === 'near' && colleagues.length > 0;
   if (!seat.choosing) return say(context, holder, words('no_colleagues'));
   // The prompts are recorded in advance, so a name is spelled.
-  const choices = colleagues.slice(0, CHOICES_READ_OUT).flatMap(({ name, extension }) => [
-    ...words('for'),
-    ...spelled(name.split(' ')[0] ?? '').slice(0, 8),
-    ...words('press'),
-    ...spelled(String(extension)),
-    pause(0.4),
-  ]);
+  const choices = colleagues
+    .slice(0, CHOICES_READ_OUT)
+    .flatMap(({ name, extension }) => [
+      ...words('for'),
+      ...spelled(name.split(' ')[0] ?? '').slice(0, 8),
+      ...words('press'),
+      ...spelled(String(extension)),
+      pause(0.4),
+    ]);
   say(context, holder, [...first, ...words('choose_colleague'), ...choices, pause(6)]);
 }
 
@@ -116,7 +130,9 @@ function choosingKey(context: Context, seated: Seated, digit: string): void {
   const keys = holder.keys + digit;
   Object.assign(holder, { keys: '', keysUntil: null, sound: null });
   if (digit === '*') return void (seat.choosing = false);
-  const mayGoOn = freeColleagues(context, memberId).some(({ extension }) => `${extension}`.length > keys.length && `${extension}`.startsWith(keys));
+  const mayGoOn = freeColleagues(context, memberId).some(
+    ({ extension }) => `${extension}`.length > keys.length && `${extension}`.startsWith(keys),
+  );
   if (digit === '#' || (keys.length >= 3 && !mayGoOn)) return choose(context, seated, keys.replace('#', ''));
   Object.assign(holder, { keys, keysUntil: context.world.now + 2 * CODE_MS });
 }

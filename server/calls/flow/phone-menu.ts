@@ -20,7 +20,13 @@ export interface Visit {
 }
 
 function ask(context: Context, { menu, leg }: Visit, step: MenuStep, first: Clip[] = []): void {
-  const prompts = { pin: words('enter_pin'), options: words('menu'), number: words('enter_number'), message: words('after_message'), waiting: [] };
+  const prompts = {
+    pin: words('enter_pin'),
+    options: words('menu'),
+    number: words('enter_number'),
+    message: words('after_message'),
+    waiting: [],
+  };
   menu.step = step;
   Object.assign(leg, { keys: '', keysUntil: null });
   say(context, leg, [pause(0.3), ...first, ...prompts[step.name], pause(6)]);
@@ -28,7 +34,8 @@ function ask(context: Context, { menu, leg }: Visit, step: MenuStep, first: Clip
 
 export function settleMenu(context: Context, visit: Visit): void {
   const { menu, leg, memberId } = visit;
-  if (!context.world.member(memberId) || due(context, context.flow.startedAt + LONGEST_VISIT_MS)) return endCall(context, 'hung_up', 'goodbye');
+  if (!context.world.member(memberId) || due(context, context.flow.startedAt + LONGEST_VISIT_MS))
+    return endCall(context, 'hung_up', 'goodbye');
   if (leg.keys) {
     if (due(context, leg.keysUntil)) submit(context, visit);
   } else if (!leg.sound) {
@@ -86,7 +93,10 @@ export function pinChecked(context: Context, visit: Visit, result: PinResult): v
 
 function chooseOption(context: Context, visit: Visit, digit: string): void {
   const { menu, memberId } = visit;
-  if (digit === '1') return menu.lastMissed ? vet(context, visit, menu.lastMissed) : ask(context, visit, menu.step, words('no_missed_call'));
+  if (digit === '1')
+    return menu.lastMissed
+      ? vet(context, visit, menu.lastMissed)
+      : ask(context, visit, menu.step, words('no_missed_call'));
   if (digit === '2') return ask(context, visit, { name: 'number' });
   if (digit === '3') return playMessage(context, visit);
   if (digit !== '4' && digit !== '5') return ask(context, visit, menu.step);

@@ -33,20 +33,51 @@ export function ringTeam(context: Context, exceptMemberId: string | null): void 
 }
 
 /** A hunt for one member, who rings as their forward mode says. */
-export function huntMember(context: Context, memberId: string, reason: RingReason, from: Hunt['from'], mode: ForwardMode | null = null): Hunt {
+export function huntMember(
+  context: Context,
+  memberId: string,
+  reason: RingReason,
+  from: Hunt['from'],
+  mode: ForwardMode | null = null,
+): Hunt {
   const member = context.world.member(memberId);
   const plan = newPlan(memberId, mode);
   const ringsTwice = member !== undefined && modeOf(member, plan) === 'app_then_phone';
   return newHunt(context, reason, ringsTwice ? 2 * TURN_MS : TURN_MS, { plan, from });
 }
 
-export function newHunt({ flow, world }: Context, reason: RingReason, lastsMs: number, fields: Partial<Hunt> = {}): Hunt {
-  return { id: ++flow.serial, reason, from: null, until: world.now + lastsMs, plan: null, lastEnding: 'no_answer', ...fields };
+export function newHunt(
+  { flow, world }: Context,
+  reason: RingReason,
+  lastsMs: number,
+  fields: Partial<Hunt> = {},
+): Hunt {
+  return {
+    id: ++flow.serial,
+    reason,
+    from: null,
+    until: world.now + lastsMs,
+    plan: null,
+    lastEnding: 'no_answer',
+    ...fields,
+  };
 }
 
-const newPlan = (memberId: string | null, mode: ForwardMode | null): RingPlan => ({ memberId, mode, turns: [], busy: [], asked: [] });
+const newPlan = (memberId: string | null, mode: ForwardMode | null): RingPlan => ({
+  memberId,
+  mode,
+  turns: [],
+  busy: [],
+  asked: [],
+});
 
-const newTurn = (memberId: string, now: number): Turn => ({ memberId, startedAt: now, acknowledged: false, phone: 'not_yet', state: 'ringing' });
+const newTurn = (memberId: string, now: number): Turn => ({
+  memberId,
+  startedAt: now,
+  acknowledged: false,
+  phone: 'not_yet',
+  state: 'ringing',
+});
 
 /** A member with no verified phone rings in the app, whatever the mode. */
 const modeOf = (member: Reach, plan: RingPlan): ForwardMode => (member.phone ? (plan.mode ?? member.mode) : 'app');
@@ -67,7 +98,15 @@ export function followPlan(context: Context, seat: SeatName, hunt: Hunt, plan: R
     const own = legs.filter((leg) => leg.memberId === turn.memberId);
     const member = byId.get(turn.memberId);
     if (member) {
-      const spent = ringMember(context, { seat, hunt, plan, turn, member, own, superseded: rotating && turn !== newest });
+      const spent = ringMember(context, {
+        seat,
+        hunt,
+        plan,
+        turn,
+        member,
+        own,
+        superseded: rotating && turn !== newest,
+      });
       wantsAnother ||= turn === newest && spent;
     } else {
       for (const leg of own) dropLeg(context, leg, 'cancelled', 'taken');

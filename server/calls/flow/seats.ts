@@ -1,7 +1,18 @@
 // Taking, keeping and leaving a seat: the end of a hunt, transfers, moves and the rescue of a lost app.
 import type { CallEnding } from '@/shared/model';
 import { STALL_MS } from '../../media/contract';
-import { type Context, contendersFor, due, emptySeat, holderOf, isFlowing, note, notify, partOf, SECOND } from './context';
+import {
+  type Context,
+  contendersFor,
+  due,
+  emptySeat,
+  holderOf,
+  isFlowing,
+  note,
+  notify,
+  partOf,
+  SECOND,
+} from './context';
 import { endCall, sendToVoicemail, stopServing } from './ending';
 import { dropLeg, ringPhone, say, words } from './legs';
 import { followPlan, huntMember, newHunt, ringTeam } from './ring-plan';
@@ -119,7 +130,12 @@ export function watchHolder(context: Context, name: SeatName, seat: Seat, holder
 }
 
 /** The near member leaves at once, and stays reserved in case the call comes back. */
-export function transferBlind(context: Context, holder: Leg, from: NonNullable<Hunt['from']>, toMemberId: string): void {
+export function transferBlind(
+  context: Context,
+  holder: Leg,
+  from: NonNullable<Hunt['from']>,
+  toMemberId: string,
+): void {
   note(context, { type: 'transfer', memberId: from.memberId, toMemberId, consult: false });
   callOffHunt(context, 'near', context.flow.seats.near);
   dropLeg(context, holder, 'transferred');
@@ -136,7 +152,12 @@ export function bringBack(context: Context, transfer: Hunt, failed: boolean): vo
 }
 
 /** The near member stays on the line while a colleague rings. With `handOver`, the colleague's answer completes it. */
-export function consult(context: Context, from: NonNullable<Hunt['from']>, toMemberId: string, handOver: boolean): void {
+export function consult(
+  context: Context,
+  from: NonNullable<Hunt['from']>,
+  toMemberId: string,
+  handOver: boolean,
+): void {
   note(context, { type: 'transfer', memberId: from.memberId, toMemberId, consult: !handOver });
   const hunt = huntMember(context, toMemberId, 'consult', from);
   context.flow.seats.consult = { ...emptySeat(), hunt, handOver };

@@ -90,11 +90,7 @@ export interface Seat {
 }
 
 export type MenuStep =
-  | { name: 'pin' }
-  | { name: 'waiting' }
-  | { name: 'options' }
-  | { name: 'number' }
-  | { name: 'message' };
+  { name: 'pin' } | { name: 'waiting' } | { name: 'options' } | { name: 'number' } | { name: 'message' };
 
 export interface MenuStage {
   name: 'menu';

@@ -8,7 +8,8 @@ export type MemberView = Omit<LiveCall, 'revision' | 'contact' | 'number'>;
 
 const iso = (at: number | null) => (at === null ? null : new Date(at).toISOString());
 
-const handingOver = ({ seats: { near } }: Flow) => (near.hunt?.reason === 'transfer' ? near.hunt.from?.memberId : undefined);
+const handingOver = ({ seats: { near } }: Flow) =>
+  near.hunt?.reason === 'transfer' ? near.hunt.from?.memberId : undefined;
 
 /** Members whom no other call may ring. A visit to the phone menu holds nobody, since caller ID proves nothing. */
 export function membersHeld(flow: Flow): Set<string> {
@@ -65,7 +66,10 @@ export function viewOf(flow: Flow, world: World, memberId: string): MemberView |
     muted: Boolean(holder && seat?.muted),
     held: Boolean(holder && seat?.holding),
     poorNetwork: Boolean(holder && seat?.poorNetwork),
-    recording: flow.recording === 'on' || flow.recording === 'announcing' || (flow.stage.name === 'solo' && flow.stage.recordingSince !== null),
+    recording:
+      flow.recording === 'on' ||
+      flow.recording === 'announcing' ||
+      (flow.stage.name === 'solo' && flow.stage.recordingSince !== null),
     transfer: transferOf(flow, world, phase === 'transferring', holder),
   };
 }
