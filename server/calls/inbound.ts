@@ -5,9 +5,10 @@ import { isOpen } from '@/shared/hours';
 import type { PhoneNumber } from '@/shared/model';
 import type { IncomingSipCall } from '../carrier/sip/contract';
 import { audioFile } from './audio-files';
+import { setupOf } from './flow/begin';
 import type { RunningCall } from './running-call';
 import type { CallServices } from './services';
-import { setupOf, type Switchboard } from './switchboard';
+import type { Switchboard } from './switchboard';
 
 /** The ring waits this long for the caller's name; a slower answer follows it. */
 const NAME_WAIT_MS = 10;

@@ -6,11 +6,11 @@ import { readNumber } from '@/shared/phone';
 import { hashSecret } from '../accounts/secrets';
 import { ApiError, invalidField, notFound } from '../http/api-error';
 import type { Actor, Handlers } from '../http/handlers';
-import type { Opening } from './flow/begin';
+import { type Opening, setupOf } from './flow/begin';
 import { changeMember } from './member-phone';
 import { anyLineOf, refusalError } from './routes';
 import type { CallServices } from './services';
-import { setupOf, type Switchboard } from './switchboard';
+import type { Switchboard } from './switchboard';
 import { ownPhoneOf } from './world';
 
 const HOUR_MS = 3_600_000;

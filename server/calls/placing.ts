@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { LiveKind } from '@/shared/live-call';
 import type { PhoneNumber } from '@/shared/model';
 import { ApiError } from '../http/api-error';
-import type { Opening } from './flow/begin';
+import { type Opening, setupOf } from './flow/begin';
 import type { RunningCall } from './running-call';
 import type { CallServices } from './services';
-import { setupOf, type Switchboard } from './switchboard';
+import type { Switchboard } from './switchboard';
 
 /** A request that has passed its checks. */
 export interface Placement {

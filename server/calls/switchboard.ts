@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/api-error';
 import { CallRoom } from './call-room';
-import type { Setup } from './flow/state';
 import { type CallSubject, RunningCall } from './running-call';
 import type { CallServices } from './services';
 
@@ -20,18 +19,6 @@ export interface Draft {
   room: CallRoom;
   cancelTimer(): void;
 }
-
-export const setupOf = (fields: Pick<Setup, 'id' | 'kind' | 'direction'> & Partial<Setup>): Setup => ({
-  remote: null,
-  line: null,
-  strategy: 'simultaneous',
-  rotation: 0,
-  record: false,
-  greetingFile: null,
-  colleagueId: null,
-  waitForAudio: false,
-  ...fields,
-});
 
 export class Switchboard {
   readonly calls = new Map<string, RunningCall>();

@@ -19,6 +19,18 @@ export type Opening =
   | { type: 'verify'; memberId: string; phone: string; code: string }
   | { type: 'ring_test'; memberId: string; phone: string | null };
 
+export const setupOf = (fields: Pick<Setup, 'id' | 'kind' | 'direction'> & Partial<Setup>): Setup => ({
+  remote: null,
+  line: null,
+  strategy: 'simultaneous',
+  rotation: 0,
+  record: false,
+  greetingFile: null,
+  colleagueId: null,
+  waitForAudio: false,
+  ...fields,
+});
+
 export function begin(setup: Setup, opening: Opening, world: World): Outcome {
   const flow: Flow = {
     setup: { ...setup },
