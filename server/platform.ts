@@ -43,7 +43,10 @@ export interface Directory {
   activeNumber(e164: string): PhoneNumber | undefined;
   /** Call after writing to a workspace, its members, their devices or its numbers. Other servers follow. */
   reload(workspaceId: string): Promise<void>;
-  onReload(listener: (workspaceId: string) => void): void;
+  /** The cheap form of `reload`, for when only one account's member row or devices changed. */
+  reloadAccount(accountId: string): Promise<void>;
+  /** `memberId` is given when nothing but that member changed. */
+  onReload(listener: (workspaceId: string, memberId?: string) => void): void;
 }
 
 export interface OpenApp {

@@ -9,6 +9,8 @@ export const accounts = pgTable('accounts', {
   email: text('email').notNull().unique(),
   name: text('name').notNull(),
   passwordHash: text('password_hash').notNull(),
+  /** Came by the first-account link, and so may create one workspace while sign-up is closed. */
+  founder: boolean('founder').notNull().default(false),
   createdAt: moment('created_at').notNull().defaultNow(),
 });
 
@@ -80,6 +82,18 @@ export const members = pgTable(
       .on(table.workspaceId, table.email)
       .where(sql`${table.removedAt} is null`),
   ],
+);
+
+/** Single-use links. `subjectId` is the account of a reset or the member of an invitation. */
+export const links = pgTable(
+  'links',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    purpose: text('purpose').$type<'reset' | 'invitation' | 'first_account'>().notNull(),
+    subjectId: uuid('subject_id'),
+    expiresAt: moment('expires_at').notNull(),
+  },
+  (table) => [index('links_subject').on(table.subjectId)],
 );
 
 /** The PIN is locked once `pinFailures` reaches this. */
