@@ -3,6 +3,7 @@ CREATE TABLE "accounts" (
 	"email" text NOT NULL,
 	"name" text NOT NULL,
 	"password_hash" text NOT NULL,
+	"founder" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );
@@ -15,6 +16,13 @@ CREATE TABLE "devices" (
 	"push" jsonb,
 	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "devices_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"subject_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -55,6 +63,11 @@ CREATE TABLE "live_calls" (
 	"dialogs" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "numbers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -82,6 +95,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOR
 ALTER TABLE "members" ADD CONSTRAINT "members_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "numbers" ADD CONSTRAINT "numbers_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_account" ON "devices" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "links_subject" ON "links" USING btree ("subject_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email" ON "members" USING btree ("workspace_id","email") WHERE "members"."removed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "numbers_one_owner" ON "numbers" USING btree ("e164") WHERE "numbers"."state" <> 'released';--> statement-breakpoint
 CREATE INDEX "numbers_workspace" ON "numbers" USING btree ("workspace_id");
