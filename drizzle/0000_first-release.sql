@@ -55,6 +55,45 @@ CREATE TABLE "workspaces" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_members" (
+	"call_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"party" boolean NOT NULL,
+	"talked" boolean NOT NULL,
+	"talk_sec" integer NOT NULL,
+	CONSTRAINT "call_members_call_id_member_id_pk" PRIMARY KEY("call_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"number_id" uuid,
+	"member_id" uuid,
+	"colleague_id" uuid,
+	"contact_id" uuid,
+	"direction" text NOT NULL,
+	"kind" text NOT NULL,
+	"remote" text,
+	"state" text NOT NULL,
+	"ending" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"duration_sec" integer NOT NULL,
+	"leg" text NOT NULL,
+	"recorded" boolean NOT NULL,
+	"voicemail_sec" integer,
+	"voicemail_heard_by" uuid,
+	"returned_by" uuid,
+	"rating" integer,
+	"rated_at" timestamp (3) with time zone,
+	"disposition" text,
+	"provider_call_id" text NOT NULL,
+	"timeline" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "live_calls" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"server_id" text NOT NULL,
@@ -63,9 +102,43 @@ CREATE TABLE "live_calls" (
 	"dialogs" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phones" text[] NOT NULL,
+	"email" text,
+	"company" text,
+	"tags" text[] NOT NULL,
+	"owner_id" uuid,
+	"stage" text NOT NULL,
+	"sort_name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"contact_id" uuid,
+	"call_id" uuid,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"key" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dialled_minutes" (
+	"workspace_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"minutes" integer NOT NULL,
+	CONSTRAINT "dialled_minutes_date_workspace_id_pk" PRIMARY KEY("date","workspace_id")
 );
 --> statement-breakpoint
 CREATE TABLE "numbers" (
@@ -90,12 +163,50 @@ CREATE TABLE "numbers" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_stats" (
+	"workspace_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"calls" integer NOT NULL,
+	"answered" integer NOT NULL,
+	"missed" integer NOT NULL,
+	"talk_sec" integer NOT NULL,
+	"rating_sum" integer NOT NULL,
+	"rating_count" integer NOT NULL,
+	CONSTRAINT "daily_stats_workspace_id_date_subject_id_pk" PRIMARY KEY("workspace_id","date","subject_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stat_zones" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dialled_minutes" ADD CONSTRAINT "dialled_minutes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "numbers" ADD CONSTRAINT "numbers_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_stats" ADD CONSTRAINT "daily_stats_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stat_zones" ADD CONSTRAINT "stat_zones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_account" ON "devices" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "links_subject" ON "links" USING btree ("subject_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email" ON "members" USING btree ("workspace_id","email") WHERE "members"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "call_members_by_member" ON "call_members" USING btree ("member_id","party","kind","started_at","call_id");--> statement-breakpoint
+CREATE INDEX "calls_by_workspace" ON "calls" USING btree ("workspace_id","kind","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_by_number" ON "calls" USING btree ("number_id","kind","started_at","id");--> statement-breakpoint
+CREATE INDEX "calls_by_remote" ON "calls" USING btree ("remote","workspace_id","kind");--> statement-breakpoint
+CREATE INDEX "calls_by_contact" ON "calls" USING btree ("contact_id","started_at","id") WHERE "calls"."contact_id" is not null;--> statement-breakpoint
+CREATE INDEX "calls_unheard" ON "calls" USING btree ("number_id","started_at") WHERE "calls"."state" = 'voicemail' and "calls"."voicemail_heard_by" is null;--> statement-breakpoint
+CREATE INDEX "contacts_by_name" ON "contacts" USING btree ("workspace_id","sort_name" collate "C","id");--> statement-breakpoint
+CREATE INDEX "contacts_by_phone" ON "contacts" USING gin ("phones") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "notes_by_contact" ON "notes" USING btree ("contact_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notes_by_call" ON "notes" USING btree ("call_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notes_once" ON "notes" USING btree ("author_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "numbers_one_owner" ON "numbers" USING btree ("e164") WHERE "numbers"."state" <> 'released';--> statement-breakpoint
 CREATE INDEX "numbers_workspace" ON "numbers" USING btree ("workspace_id");
