@@ -19,8 +19,8 @@ describe.each(['udp', 'tcp'] as const)('two trunks over %s', (transport) => {
     taken.call.answer(20_002);
     await placed.until('answered');
     expect(placed.story()).toEqual(['progress', 'peer', 'answered']);
-    expect(placed.peer()).toMatchObject({ address: '127.0.0.1', port: 20_002, codec: 'PCMU', srtp: null });
-    expect(taken.peer()).toMatchObject({ port: 20_000, digits: { send: 101, receive: 101 }, weSend: true });
+    expect(placed.audio()).toMatchObject({ address: '127.0.0.1', port: 20_002, codec: 'PCMU', srtp: null });
+    expect(taken.audio()).toMatchObject({ port: 20_000, digits: { send: 101, receive: 101 }, weSend: true });
 
     const [leaver, other] = side === 'caller' ? [placed, taken] : [taken, placed];
     leaver.call.end();
@@ -45,8 +45,8 @@ describe.each(['udp', 'tcp'] as const)('two trunks over %s', (transport) => {
     const taken = await far.incoming();
     taken.call.answer(20_002);
     await placed.until('answered');
-    const { suite, localKey, remoteKey } = placed.peer()!.srtp!;
-    expect(taken.peer()!.srtp).toEqual({ suite, localKey: remoteKey, remoteKey: localKey });
+    const { suite, localKey, remoteKey } = placed.audio()!.srtp!;
+    expect(taken.audio()!.srtp).toEqual({ suite, localKey: remoteKey, remoteKey: localKey });
     expect(localKey).not.toBe(remoteKey);
   });
 

@@ -41,7 +41,7 @@ export function recorder() {
     of,
     /** The kinds of event so far, without the saves. */
     story: () => events.map(({ type }) => type).filter((type) => type !== 'saved'),
-    peer: () => of('peer').at(-1)?.peer,
+    audio: () => of('peer').at(-1)?.peer,
     saved: () => JSON.parse(JSON.stringify(of('saved').at(-1)!.dialog)),
     async until<Type extends SipEvent['type']>(type: Type) {
       await expect.poll(() => of(type).length, { interval: 2, message: `a ${type} event` }).toBeGreaterThan(0);
