@@ -15,3 +15,18 @@ export function isOpen(hours: BusinessHours | null, at: number): boolean {
     return (dow === today && minute >= opens) || ((dow + 1) % 7 === today && minute < closes);
   });
 }
+
+/** The date, as yyyy-mm-dd, on the wall of a time zone. */
+export const dateIn = (timeZone: string, at: number): string => new TZDate(at, timeZone).toISOString().slice(0, 10);
+
+/** The zone's usual spelling, or null for a name that is not a zone. Bare offsets are refused: they ignore summer time. */
+export function knownTimeZone(name: string): string | null {
+  if (!/^[a-z]/i.test(name)) return null;
+  try {
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
+    return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
+  } catch (error) {
+    if (error instanceof RangeError) return null;
+    throw error;
+  }
+}

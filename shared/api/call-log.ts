@@ -10,6 +10,7 @@ export const callLogEndpoints = {
     query: paging.extend({
       /** `unrated` is the member's own-phone calls of the last day that still await Rate & note. */
       filter: z.enum(['all', 'missed', 'inbound', 'outbound', 'unrated']).default('all'),
+      /** Only the calls that count in this member's figures, and their calls with colleagues. */
       memberId: id.optional(),
     }),
     reply: pageOf(callRecord),
@@ -20,7 +21,7 @@ export const callLogEndpoints = {
     access: 'member',
     body: z
       .object({
-        rating: z.number().int('A rating is a whole number from 1 to 5.').min(1).max(5),
+        rating: z.int('A rating is a whole number from 1 to 5.').min(1).max(5),
         disposition: z.string().trim().max(50).nullable(),
         voicemailHeard: z.literal(true),
       })
@@ -31,5 +32,12 @@ export const callLogEndpoints = {
     summary: "Get short-lived links from which a player can stream a call's audio",
     access: 'member',
     reply: z.object({ recording: z.string().nullable(), voicemail: z.string().nullable() }),
+  },
+  'GET /calls/:id/recording': { summary: "Download a call's recording as WAV", access: 'member' },
+  'GET /calls/:id/voicemail': { summary: "Download a call's voicemail as WAV", access: 'member' },
+  'GET /audio': {
+    summary: 'Stream audio from a playback link, which lasts 15 minutes',
+    access: 'public',
+    query: z.object({ pass: z.string().max(1000) }),
   },
 } as const satisfies EndpointTable;
