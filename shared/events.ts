@@ -2,6 +2,7 @@
 import type { ApiErrorBody } from './api/endpoint';
 import type { LiveCall, MediaGrant, ReachCheck } from './live-call';
 import type { Call, Member, Message, PhoneNumber } from './model';
+import type { PushNotice } from './push';
 
 export interface Greeting {
   token: string;
@@ -33,6 +34,8 @@ export type ServerEvent =
   | { type: 'emergency'; text: string }
   | { type: 'reach.check'; check: ReachCheck }
   | { type: 'message.status'; message: Message }
+  /** Sent to the members who should be told of a new text. */
+  | { type: 'message.notice'; message: Message; notice: PushNotice }
   | { type: 'number.state'; number: PhoneNumber }
   | { type: 'member.status'; member: Member }
   | { type: 'changed'; topic: ChangedTopic };

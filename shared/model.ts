@@ -242,7 +242,21 @@ export interface Message {
   state: MessageState;
   error: string | null;
   memberId: string | null;
+  /** The name that the sender's app gave this message, by which it finds it in its own queue. */
+  key: string | null;
   createdAt: string;
+}
+
+/** The texts between one business number and one outside number. */
+export interface Thread {
+  numberId: string;
+  remote: string;
+  contactId: string | null;
+  contactName: string | null;
+  unread: number;
+  /** They texted STOP to one of the workspace's numbers, and not START since. */
+  optedOut: boolean;
+  last: Message;
 }
 
 export interface DailyStat {
@@ -256,6 +270,18 @@ export interface DailyStat {
   ratingCount: number;
 }
 
+export const INTEGRATION_EVENTS = [
+  'call.completed',
+  'call.missed',
+  'call.voicemail',
+  'call.failed',
+  'message.received',
+  'message.sent',
+  'message.delivered',
+  'message.failed',
+] as const;
+export type IntegrationEvent = (typeof INTEGRATION_EVENTS)[number];
+
 export interface Integration {
   id: string;
   workspaceId: string;
@@ -263,6 +289,8 @@ export interface Integration {
   name: string;
   targetUrl: string | null;
   connected: boolean;
-  events: string[];
+  events: IntegrationEvent[];
+  /** What a webhook's receiver checks signatures with. Null for a connector. */
+  secret: string | null;
   lastError: string | null;
 }
