@@ -141,6 +141,79 @@ CREATE TABLE "dialled_minutes" (
 	CONSTRAINT "dialled_minutes_date_workspace_id_pk" PRIMARY KEY("date","workspace_id")
 );
 --> statement-breakpoint
+CREATE TABLE "integrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"connector_id" text,
+	"name" text NOT NULL,
+	"target_url" text,
+	"connected" boolean NOT NULL,
+	"events" text[] NOT NULL,
+	"sealed" text,
+	"last_error" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbound_parts" (
+	"workspace_id" uuid NOT NULL,
+	"number_id" uuid NOT NULL,
+	"remote" text NOT NULL,
+	"reference" integer NOT NULL,
+	"total" integer NOT NULL,
+	"position" integer NOT NULL,
+	"coding" integer NOT NULL,
+	"base64" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "inbound_parts_key" PRIMARY KEY("number_id","remote","reference","total","position")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"number_id" uuid NOT NULL,
+	"contact_id" uuid,
+	"remote" text NOT NULL,
+	"direction" text NOT NULL,
+	"body" text NOT NULL,
+	"segments" integer NOT NULL,
+	"state" text NOT NULL,
+	"error" text,
+	"member_id" uuid,
+	"key" text,
+	"claimed_by" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"carrier_ids" text[] NOT NULL,
+	"remote" text,
+	"failure" text,
+	"received_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_parts" (
+	"message_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"carrier_id" text NOT NULL,
+	"remote" text NOT NULL,
+	"delivered" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sent_parts_message_id_position_pk" PRIMARY KEY("message_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"workspace_id" uuid NOT NULL,
+	"number_id" uuid NOT NULL,
+	"remote" text NOT NULL,
+	"last_message_id" uuid NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"unread" integer NOT NULL,
+	"opted_out" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "threads_number_id_remote_pk" PRIMARY KEY("number_id","remote")
+);
+--> statement-breakpoint
 CREATE TABLE "numbers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -191,6 +264,12 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_workspace_id_workspaces_id_fk" F
 ALTER TABLE "notes" ADD CONSTRAINT "notes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dialled_minutes" ADD CONSTRAINT "dialled_minutes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbound_parts" ADD CONSTRAINT "inbound_parts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_parts" ADD CONSTRAINT "sent_parts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "numbers" ADD CONSTRAINT "numbers_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_stats" ADD CONSTRAINT "daily_stats_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stat_zones" ADD CONSTRAINT "stat_zones_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -208,5 +287,19 @@ CREATE INDEX "contacts_by_phone" ON "contacts" USING gin ("phones") WITH (fastup
 CREATE INDEX "notes_by_contact" ON "notes" USING btree ("contact_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_by_call" ON "notes" USING btree ("call_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notes_once" ON "notes" USING btree ("author_id","key");--> statement-breakpoint
+CREATE INDEX "integrations_workspace" ON "integrations" USING btree ("workspace_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "integrations_one_link" ON "integrations" USING btree ("workspace_id","connector_id");--> statement-breakpoint
+CREATE INDEX "messages_by_time" ON "messages" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_by_thread" ON "messages" USING btree ("number_id","remote","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_by_number" ON "messages" USING btree ("number_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_by_remote" ON "messages" USING btree ("workspace_id","remote");--> statement-breakpoint
+CREATE INDEX "messages_by_contact" ON "messages" USING btree ("contact_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "messages_queued" ON "messages" USING btree ("created_at") WHERE "messages"."state" = 'queued';--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("member_id","key");--> statement-breakpoint
+CREATE INDEX "receipts_by_carrier_id" ON "receipts" USING gin ("carrier_ids");--> statement-breakpoint
+CREATE INDEX "sent_parts_by_carrier_id" ON "sent_parts" USING btree ("carrier_id");--> statement-breakpoint
+CREATE INDEX "threads_by_time" ON "threads" USING btree ("workspace_id","last_at","last_message_id");--> statement-breakpoint
+CREATE INDEX "threads_unread" ON "threads" USING btree ("workspace_id") WHERE "threads"."unread" > 0;--> statement-breakpoint
+CREATE INDEX "threads_opted_out" ON "threads" USING btree ("workspace_id","remote") WHERE "threads"."opted_out";--> statement-breakpoint
 CREATE UNIQUE INDEX "numbers_one_owner" ON "numbers" USING btree ("e164") WHERE "numbers"."state" <> 'released';--> statement-breakpoint
 CREATE INDEX "numbers_workspace" ON "numbers" USING btree ("workspace_id");
