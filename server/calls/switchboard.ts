@@ -28,9 +28,13 @@ export class Switchboard {
   constructor(private readonly services: CallServices) {
     const { reservations, directory, cluster, registry } = services;
     reservations.onFreed((memberId) => this.offerAround(memberId));
-    directory.onReload((workspaceId) => {
-      for (const call of this.calls.values())
-        if (call.subject.workspaceId === workspaceId) call.dispatch({ type: 'tick' });
+    directory.onReload((workspaceId, memberId) => {
+      for (const call of this.calls.values()) {
+        const { subject } = call;
+        if (subject.workspaceId !== workspaceId) continue;
+        const assignees = directory.office(workspaceId)?.numbers.get(subject.number?.id ?? '')?.assignees;
+        if (!memberId || call.involves(memberId) || assignees?.includes(memberId)) call.dispatch({ type: 'tick' });
+      }
     });
     cluster.onServerGone(() => {
       const awaited = [...this.calls.keys()].flatMap((id) => registry.find(id)?.awaited ?? []);
