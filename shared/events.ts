@@ -42,3 +42,5 @@ export type ServerEvent =
 
 /** Close code for a token that is unknown, expired or revoked. */
 export const SIGNED_OUT_CLOSE_CODE = 4401;
+/** Close code for an account that has no workspace yet. */
+export const NO_WORKSPACE_CLOSE_CODE = 4403;

@@ -98,3 +98,5 @@ export const links = pgTable(
 
 /** The PIN is locked once `pinFailures` reaches this. */
 export const PIN_ATTEMPTS = 5;
+
+export const FIRST_EXTENSION = 101;

@@ -14,6 +14,7 @@ export interface FullDirectory extends Directory {
   /** Asks the database only about a token that isn't known here, which another server may just have issued. */
   findSignIn(tokenHash: string): Promise<SignIn | undefined>;
   findActor(signIn: SignIn): Promise<Actor | undefined>;
+  memberOf(accountId: string): Colleague | undefined;
   /** Gives the devices that were used since the last call. */
   takeSeenDevices(): string[];
   close(): Promise<void>;
@@ -120,11 +121,9 @@ export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 
     return queue.now(subject);
   }
 
-  function actorOf(signIn: SignIn): Actor | undefined {
-    const held = seats.get(signIn.accountId);
-    const office = held && offices.get(held.workspaceId);
-    const member = held && office?.members.get(held.memberId);
-    return office && member && { ...signIn, member, office };
+  function memberOf(accountId: string): Colleague | undefined {
+    const held = seats.get(accountId);
+    return held && offices.get(held.workspaceId)?.members.get(held.memberId);
   }
 
   cluster.subscribe<Subject>('directory', (subject, from) => from !== cluster.serverId && queue.soon(subject));
@@ -150,8 +149,11 @@ export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 
     },
     async findActor(signIn) {
       if (!seats.has(signIn.accountId)) await queue.now({ kind: 'account', id: signIn.accountId });
-      return actorOf(signIn);
+      const member = memberOf(signIn.accountId);
+      const office = member && offices.get(member.workspaceId);
+      return office && { ...signIn, member, office };
     },
+    memberOf,
     takeSeenDevices() {
       const ids = [...seen];
       seen.clear();

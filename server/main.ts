@@ -1,0 +1,98 @@
+// Starts every part of the server and wires them together.
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+import type { Endpoints } from '@/shared/api';
+import { startAccounts } from './accounts';
+import { type Clock, systemClock } from './clock';
+import { singleServer } from './cluster/single';
+import type { EmbeddedStore } from './db/embedded';
+import { loadKeys } from './db/keys';
+import { openDatabase } from './db/open';
+import { loadDirectory } from './directory/directory';
+import { trackPresence } from './directory/presence';
+import { trackAudiences } from './http/audiences';
+import { dispatcher } from './http/dispatch';
+import { serveEvents } from './http/event-socket';
+import type { Handlers } from './http/handlers';
+import { listen } from './http/listen';
+import { apiRouter } from './http/router';
+import { webApp } from './http/web-app';
+import { website } from './http/website';
+import { startJobs } from './jobs/queue';
+import { createLog } from './log';
+import { smtpMail } from './mail/smtp';
+import { packageFile } from './paths';
+import type { Mail, Platform } from './platform';
+import { localUrl, type Settings } from './settings';
+import { Teardown } from './teardown';
+
+/** What tests replace. */
+export interface Overrides {
+  clock?: Clock;
+  log?: Logger;
+  mail?: Mail;
+  store?: EmbeddedStore;
+  hashCost?: number;
+  websiteFolder?: string;
+}
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;
+
+async function assemble(given: Settings, overrides: Overrides, log: Logger, teardown: Teardown) {
+  const clock = overrides.clock ?? systemClock;
+  const http = teardown.add(await listen(given));
+  const url = localUrl(given.HOST, http.port);
+  const publicUrl = given.PUBLIC_URL === localUrl(given.HOST, given.PORT) ? url : given.PUBLIC_URL;
+  const settings = { ...given, PORT: http.port, PUBLIC_URL: publicUrl };
+
+  const { db, pool } = teardown.add(await openDatabase(settings, log, overrides.store));
+  const cluster = teardown.add(singleServer(clock));
+  const directory = teardown.add(await loadDirectory({ db, cluster, log }));
+  const audiences = trackAudiences(cluster, directory);
+  const presence = trackPresence({ cluster, clock }, directory, audiences.emitHere);
+  const jobs = teardown.add(await startJobs(pool, log));
+  const keyFor = await loadKeys(db);
+  const pages: RequestHandler[] = [website(overrides.websiteFolder ?? packageFile('dist/web'))];
+
+  const mail = overrides.mail ?? smtpMail(settings);
+  const events = { emit: audiences.emit };
+  const platform: Platform = { settings, log, clock, db, cluster, directory, presence, events, jobs, mail, keyFor };
+
+  // Features. `teardown.add` closes them in the reverse of this order.
+  const accounts = teardown.add(await startAccounts(platform, { directory, hashCost: overrides.hashCost }));
+
+  const calls = {
+    liveFor: () => [],
+    grantFor: async () => ({ token: '', iceServers: [], expiresAt: new Date(clock.now() + 600_000).toISOString() }),
+    drain: async () => {},
+  };
+
+  const handlers: Partial<Handlers<Endpoints>> = {
+    ...accounts.handlers,
+  };
+
+  const dispatch = dispatcher(directory, handlers, log);
+  http.serve(webApp(platform, [apiRouter(dispatch), ...pages]));
+  // Added again so that requests and jobs stop before the features that they use.
+  teardown.add(jobs);
+  teardown.add(http);
+  teardown.add(serveEvents(http.server, { log, clock, directory, presence, audiences, dispatch, calls }));
+
+  return {
+    url,
+    platform,
+    firstAccountLink: accounts.firstAccountLink,
+    calls,
+  };
+}
+
+export async function startServer(settings: Settings, overrides: Overrides = {}) {
+  const log = overrides.log ?? createLog(settings.LOG_LEVEL);
+  const teardown = new Teardown(log);
+  try {
+    return { ...(await assemble(settings, overrides, log, teardown)), close: () => teardown.run() };
+  } catch (error) {
+    await teardown.run();
+    throw error;
+  }
+}
