@@ -35,7 +35,8 @@ async function serve(): Promise<void> {
   console.log(`Cloud Phone System is ready. Open ${running.PUBLIC_URL}/app/`);
   if (running.PUBLIC_URL !== server.url) console.log(`It listens on ${server.url}`);
   if (running.sandbox) console.log(`No trunk is set, so calls go to the sandbox carrier: ${server.url}/sandbox`);
-  if (server.firstAccountLink) console.log(`Create the first account with this one-time link: ${server.firstAccountLink}`);
+  if (server.firstAccountLink)
+    console.log(`Create the first account with this one-time link: ${server.firstAccountLink}`);
 
   await stopAsked;
   console.log('Stopping once live calls have ended. Press Ctrl+C again to hang them up now.');

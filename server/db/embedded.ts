@@ -31,7 +31,7 @@ function connectTo(thread: Worker): Duplex {
   near.on('message', (bytes: Uint8Array) => stream.push(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)));
   near.on('close', () => stream.destroy());
   thread.postMessage(far, [far]);
-  return Object.assign(stream, { setNoDelay() {}, connect: () => process.nextTick(() => stream.emit('connect')) });
+  return Object.assign(stream, { setNoDelay() {}, ref() {}, unref() {}, connect: () => process.nextTick(() => stream.emit('connect')) });
 }
 
 export async function startEmbedded(store: EmbeddedStore): Promise<{ config: PoolConfig; close(): Promise<void> }> {

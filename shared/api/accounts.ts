@@ -28,7 +28,11 @@ function isTimeZone(timeZone: string): boolean {
 
 const workspaceFields = z.object({
   name,
-  defaultCountry: z.string().trim().toUpperCase().refine((code) => COUNTRIES.includes(code), 'Choose a supported country, by its two-letter code such as GB.'),
+  defaultCountry: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine((code) => COUNTRIES.includes(code), 'Choose a supported country, by its two-letter code such as GB.'),
   timeZone: z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone such as Europe/London.').optional(),
 });
 

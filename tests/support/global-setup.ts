@@ -1,3 +1,11 @@
+// Runs once before the suites: builds what they share.
 import { bundleServer } from '@/scripts/bundle-server';
+import { startPostgres } from './postgres';
 
-export default bundleServer;
+export default async function setUp() {
+  await bundleServer();
+  if (process.env.TEST_DATABASE !== 'postgres') return;
+  const postgres = await startPostgres();
+  process.env.TEST_POSTGRES_URL = postgres.url;
+  return postgres.close;
+}

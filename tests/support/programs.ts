@@ -1,16 +1,8 @@
-// Finds the system programs that some suites need.
-import { existsSync, readdirSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+// Suites that need system programs.
 import { describe, test } from 'vitest';
+import { findProgram } from './find-program';
 
-const POSTGRES = '/usr/lib/postgresql';
-const folders = [
-  ...(process.env.PATH ?? '').split(delimiter),
-  '/usr/sbin',
-  ...(existsSync(POSTGRES) ? readdirSync(POSTGRES).map((version) => join(POSTGRES, version, 'bin')) : []),
-];
-
-export const findProgram = (name: string) => folders.map((folder) => join(folder, name)).find(existsSync);
+export { findProgram };
 
 /** A suite that needs programs, given as `{ program: 'Debian package' }`. It is skipped without them, and fails in CI. */
 export function describeWith(needs: Record<string, string>, title: string, suite: () => void) {
