@@ -30,7 +30,8 @@ export function startCallLog(platform: Platform) {
 
   function stateChanged(call: Call, before: Call['state'] | null, facts: CallFacts): void {
     const memberIds = wasMissed(call.state) ? whoMissed(facts) : [];
-    if (memberIds.length > 0) events.emit(call.workspaceId, { to: 'members', memberIds }, { type: 'call.missed', call });
+    if (memberIds.length > 0)
+      events.emit(call.workspaceId, { to: 'members', memberIds }, { type: 'call.missed', call });
     for (const listener of listeners) {
       try {
         listener(call, before, facts);

@@ -12,10 +12,7 @@ import { lateRefusal, reviewRefusal } from './rating';
 import { visibleCall } from './reading';
 import { calls } from './tables';
 
-export function callLogHandlers(
-  platform: Platform,
-  announce: (call: Call) => void,
-): Handlers<typeof callLogEndpoints> {
+export function callLogHandlers(platform: Platform, announce: (call: Call) => void): Handlers<typeof callLogEndpoints> {
   const { db, clock, events } = platform;
   const audio = createAudio(platform);
 

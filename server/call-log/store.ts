@@ -47,7 +47,9 @@ function upsert(table: PgTable, key: string, rows: object[], extra: { column: st
 
 /** A call back counts once the other phone has rung out or been answered, and not if it was given up at once. */
 const isCallBack = ({ direction, remote, answeredAt, state, ending }: CallFacts) =>
-  direction === 'outbound' && remote !== null && (answeredAt !== null || (state === 'missed' && ending !== 'cancelled'));
+  direction === 'outbound' &&
+  remote !== null &&
+  (answeredAt !== null || (state === 'missed' && ending !== 'cancelled'));
 
 async function markReturned(tx: Database, callBackIds: string[]): Promise<string[]> {
   if (callBackIds.length === 0) return [];

@@ -41,7 +41,10 @@ export async function openMinutes({ db, cluster: { ledger }, clock, directory, l
   return {
     /** Gives the day's new total. Adding none reads it. */
     async add(workspaceId: string, count: number): Promise<number> {
-      const day = { workspaceId, date: dateIn(directory.office(workspaceId)?.workspace.timeZone ?? 'UTC', clock.now()) };
+      const day = {
+        workspaceId,
+        date: dateIn(directory.office(workspaceId)?.workspace.timeZone ?? 'UTC', clock.now()),
+      };
       const minutes = await ledger.add(keyOf(day), count, KEPT_MS);
       if (count > 0) {
         unsaved.set(keyOf(day), { ...day, minutes });
