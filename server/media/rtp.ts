@@ -1,14 +1,15 @@
 // The RTP packet (RFC 3550 section 5.1).
 
-export interface RtpHeader {
-  payloadType: number;
+/** A packet's place in its stream. */
+export interface Numbering {
   marker: boolean;
   sequence: number;
   timestamp: number;
   ssrc: number;
 }
 
-export interface RtpPacket extends RtpHeader {
+export interface RtpPacket extends Numbering {
+  payloadType: number;
   payload: Buffer;
 }
 
@@ -44,17 +45,17 @@ export function parseRtp(data: Buffer): RtpPacket | null {
 }
 
 /** Sequence numbers and timestamps past their range wrap. */
-export function writeRtpHeader(target: Buffer, header: RtpHeader): void {
+export function writeRtpHeader(target: Buffer, header: Numbering, payloadType: number): void {
   target[0] = 0x80;
-  target[1] = header.payloadType | (header.marker ? 0x80 : 0);
+  target[1] = payloadType | (header.marker ? 0x80 : 0);
   target.writeUInt16BE(header.sequence & 0xffff, 2);
   target.writeUInt32BE(header.timestamp >>> 0, 4);
   target.writeUInt32BE(header.ssrc >>> 0, 8);
 }
 
-export function buildRtp(packet: RtpHeader & { payload: Uint8Array }): Buffer {
+export function buildRtp(packet: Numbering & { payloadType: number; payload: Uint8Array }): Buffer {
   const data = Buffer.allocUnsafe(RTP_HEADER_BYTES + packet.payload.length);
-  writeRtpHeader(data, packet);
+  writeRtpHeader(data, packet, packet.payloadType);
   data.set(packet.payload, RTP_HEADER_BYTES);
   return data;
 }
