@@ -3,11 +3,15 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { Endpoints } from '@/shared/api';
 import { startAccounts } from './accounts';
+import { startCallLog } from './call-log';
+import { openStock } from './carrier/stock';
 import { type Clock, systemClock } from './clock';
 import { singleServer } from './cluster/single';
+import { startContacts } from './contacts';
 import type { EmbeddedStore } from './db/embedded';
 import { loadKeys } from './db/keys';
 import { openDatabase } from './db/open';
+import { startDialling } from './dialling';
 import { loadDirectory } from './directory/directory';
 import { trackPresence } from './directory/presence';
 import { trackAudiences } from './http/audiences';
@@ -21,9 +25,12 @@ import { website } from './http/website';
 import { startJobs } from './jobs/queue';
 import { createLog } from './log';
 import { smtpMail } from './mail/smtp';
+import { startNumbers } from './numbers';
+import type { NumberSupply } from './numbers/supply';
 import { packageFile } from './paths';
 import type { Mail, Platform } from './platform';
 import { localUrl, type Settings } from './settings';
+import { startStats } from './stats';
 import { Teardown } from './teardown';
 
 /** What tests replace. */
@@ -33,6 +40,7 @@ export interface Overrides {
   mail?: Mail;
   store?: EmbeddedStore;
   hashCost?: number;
+  supply?: NumberSupply;
   websiteFolder?: string;
 }
 
@@ -60,6 +68,11 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
 
   // Features. `teardown.add` closes them in the reverse of this order.
   const accounts = teardown.add(await startAccounts(platform, { directory, hashCost: overrides.hashCost }));
+  const stockFile = settings.sandbox ? undefined : settings.NUMBER_STOCK;
+  const stock = stockFile ? teardown.add(await openStock(stockFile, log)) : null;
+  const numbers = teardown.add(await startNumbers(platform, { supply: overrides.supply ?? stock }));
+  const dialling = teardown.add(await startDialling(platform));
+  const history = startCallLog(platform);
 
   const calls = {
     liveFor: () => [],
@@ -69,6 +82,11 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
 
   const handlers: Partial<Handlers<Endpoints>> = {
     ...accounts.handlers,
+    ...numbers.handlers,
+    ...dialling.handlers,
+    ...history.handlers,
+    ...startContacts(platform).handlers,
+    ...startStats(platform).handlers,
   };
 
   const dispatch = dispatcher(directory, handlers, log);
@@ -83,6 +101,9 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
     platform,
     firstAccountLink: accounts.firstAccountLink,
     calls,
+    numbers,
+    callLog: history.callLog,
+    gate: dialling.gate,
   };
 }
 

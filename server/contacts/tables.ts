@@ -25,7 +25,8 @@ export const contacts = pgTable(
   },
   (table) => [
     index('contacts_by_name').on(table.workspaceId, sql`${table.sortName} collate "C"`, table.id),
-    // A pending list would be searched row by row on every incoming call.
+    // Without `fastupdate`, no look-up has to search a pending list row by row.
+    index('contacts_by_text').using('gin', table.searchText.op('gin_trgm_ops')).with({ fastupdate: 'off' }),
     index('contacts_by_phone').using('gin', table.phones).with({ fastupdate: 'off' }),
   ],
 );

@@ -1,13 +1,23 @@
 // Endpoints for contacts and notes.
 import { z } from 'zod';
-import { STAGES } from '../model';
+import { type Call, type Message, type Note, STAGES } from '../model';
 import type { EndpointTable } from './endpoint';
-import { contactRecord, id, noteRecord, pageOf, paging } from './records';
+import { contactRecord, id, noteRecord, pageOf, paging, record } from './records';
+
+export type TimelineEntry = { id: string; at: string } & (
+  { type: 'call'; call: Call } | { type: 'message'; message: Message } | { type: 'note'; note: Note }
+);
 
 const contactFields = z.object({
   name: z.string().trim().min(1, 'Enter a name.').max(200),
+  /** Numbers in local form are read as those of the workspace's country. */
   phones: z.array(z.string().max(100)).max(20),
-  email: z.string().trim().max(254).nullable(),
+  email: z
+    .string()
+    .trim()
+    .max(254)
+    .regex(/^([^\s@]+@[^\s@.]+(\.[^\s@.]+)+)?$/, 'Enter an e-mail address such as name@example.com.')
+    .nullable(),
   company: z.string().trim().max(200).nullable(),
   tags: z.array(z.string().trim().max(50)).max(50),
   ownerId: id.nullable(),
@@ -35,6 +45,12 @@ export const contactEndpoints = {
     reply: contactRecord,
   },
   'DELETE /contacts/:id': { summary: 'Delete a contact and keep its calls and messages', access: 'member' },
+  'GET /contacts/:id/timeline': {
+    summary: "List a contact's calls, messages and notes, newest first",
+    access: 'member',
+    query: paging,
+    reply: pageOf(record<TimelineEntry>('TimelineEntry')),
+  },
   'GET /notes': {
     summary: 'List the notes on a call or a contact',
     access: 'member',
