@@ -283,6 +283,7 @@ CREATE INDEX "calls_by_remote" ON "calls" USING btree ("remote","workspace_id","
 CREATE INDEX "calls_by_contact" ON "calls" USING btree ("contact_id","started_at","id") WHERE "calls"."contact_id" is not null;--> statement-breakpoint
 CREATE INDEX "calls_unheard" ON "calls" USING btree ("number_id","started_at") WHERE "calls"."state" = 'voicemail' and "calls"."voicemail_heard_by" is null;--> statement-breakpoint
 CREATE INDEX "contacts_by_name" ON "contacts" USING btree ("workspace_id","sort_name" collate "C","id");--> statement-breakpoint
+CREATE INDEX "contacts_by_text" ON "contacts" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "contacts_by_phone" ON "contacts" USING gin ("phones") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "notes_by_contact" ON "notes" USING btree ("contact_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_by_call" ON "notes" USING btree ("call_id");--> statement-breakpoint
