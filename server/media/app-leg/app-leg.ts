@@ -17,17 +17,13 @@ const HANDOVER_MS = 70;
 export class AppLeg extends Leg {
   readonly packetMs = FRAME_MS;
   readonly carriesEvents = false;
-  canSend = false;
   /** Oldest first. */
   private readonly sessions = new Map<string, Session>();
   private speaking: Session | null = null;
   private closed = false;
 
   private readonly owner: SessionOwner = {
-    connected: () => {
-      this.canSend = true;
-      this.open();
-    },
+    connected: () => this.setReachable(true),
     delivers: (session, at) => {
       if (this.speaking && this.speaking !== session && at - this.speaking.heardAt < HANDOVER_MS) return false;
       this.speaking = session;

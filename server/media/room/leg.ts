@@ -27,9 +27,9 @@ const sourceKey = (source: Source) =>
   source.kind === 'sound' ? `sound ${source.id}` : source.kind === 'leg' ? `leg ${source.legId}` : source.kind;
 
 export abstract class Leg implements Wire {
-  abstract readonly canSend: boolean;
   abstract readonly packetMs: number;
   abstract readonly carriesEvents: boolean;
+  canSend = false;
   /** The legs that hear this one. */
   listeners: Leg[] = [];
   recorder: Recorder | null = null;
@@ -97,10 +97,12 @@ export abstract class Leg implements Wire {
     }
   }
 
-  /** The far side has become reachable. */
-  protected open(): void {
+  /** The first call starts the stream. */
+  protected setReachable(reachable: boolean): void {
+    const opens = reachable && !this.canSend;
     this.started = true;
-    this.catchUp();
+    this.canSend = reachable;
+    if (opens) this.catchUp();
   }
 
   /** The far side sent something, be it only a digit or comfort noise. */

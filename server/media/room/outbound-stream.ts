@@ -167,6 +167,8 @@ export class OutboundStream {
 
   private rebase(frame: Frame): typeof this.base {
     const lateMs = frame.at - this.dueAt - this.leadMs;
+    // Changes in quick succession would each gain part of a packet on the clock.
+    if (lateMs < -2 * this.wire.packetMs) return null;
     const missed = Math.max(0, Math.floor(lateMs / this.wire.packetMs));
     this.pass(missed);
     this.leadMs = missed * this.wire.packetMs - lateMs;

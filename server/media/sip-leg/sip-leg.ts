@@ -19,7 +19,6 @@ const keyed = (current: SrtpContext | null, suite: SrtpSuite, key: string, resto
   current?.key === key && current.suite === suite ? current : new SrtpContext(suite, key, current?.use ?? restored);
 
 export class SipLeg extends Leg {
-  canSend = false;
   packetMs = FRAME_MS;
   carriesEvents = false;
   protected override readonly inbound = new InboundStream(SAMPLES_PER_MS);
@@ -66,10 +65,9 @@ export class SipLeg extends Leg {
     this.far = { peer, latch, codecs: new Map(formats.map(({ payloadType, codec }) => [payloadType, codec])) };
 
     const reachable = family !== 0 && address !== '0.0.0.0' && address !== '::' && port > 0 && port <= 0xffff;
-    this.canSend = peer.weSend && reachable;
     this.carriesEvents = peer.digits !== null;
     this.packetMs = Math.min(Math.max(Math.round(peer.packetMs) || FRAME_MS, SHORTEST_PACKET_MS), LONGEST_FRAME_MS);
-    this.open();
+    this.setReachable(peer.weSend && reachable);
   }
 
   send(numbering: Numbering, payload: Buffer, kind: G711 | 'event'): void {
