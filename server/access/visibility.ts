@@ -47,6 +47,8 @@ export function isInAudience(member: Colleague, audience: Audience, office: Offi
     case 'members':
       return audience.memberIds.includes(member.id);
     case 'number':
-      return seesNumber(member, office.numbers.get(audience.numberId ?? '')) || !!audience.memberIds?.includes(member.id);
+      return (
+        seesNumber(member, office.numbers.get(audience.numberId ?? '')) || !!audience.memberIds?.includes(member.id)
+      );
   }
 }

@@ -40,10 +40,13 @@ export function deviceHandlers({ db, devicesChanged }: AccountServices) {
 }
 
 /** Notes which devices were used, in one write for all of them, and clears away lapsed sign-ins and links. */
-export function startSweeping({ db, clock, log, devicesChanged }: AccountServices, directory: FullDirectory) {
+export function startSweeping({ db, clock, log, presence, devicesChanged }: AccountServices, directory: FullDirectory) {
   async function sweep() {
     const now = new Date(clock.now());
-    const seen = sql`${devices.id} = any(${sql.param(directory.takeSeenDevices())})`;
+    const connected = [...directory.offices()]
+      .flatMap((office) => [...office.members.keys()].flatMap(presence.openApps))
+      .map((app) => app.deviceId);
+    const seen = sql`${devices.id} = any(${sql.param([...directory.takeSeenDevices(), ...connected])})`;
     await db.update(devices).set({ lastSeenAt: now }).where(seen);
     await db.delete(links).where(lt(links.expiresAt, now));
     const idle = lt(devices.lastSeenAt, new Date(now.getTime() - IDLE_LIFE_MS));

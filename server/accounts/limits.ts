@@ -10,7 +10,7 @@ const WINDOW_MS = WINDOW_MINUTES * 60_000;
 export const LIMITS = {
   wrongPasswordsAtOneAddress: 20,
   wrongPasswordsPerEmail: 200,
-  wrongPasswordsPerAddress: 500,
+  failedSignInsPerAddress: 1000,
   signUpsPerAddress: 500,
   resetsPerAddress: 200,
   resetMailsPerEmail: 10,
@@ -49,7 +49,7 @@ export function limiter(ledger: Ledger) {
     allows,
     /** Counts before the attempt, so that many at once can't slip through. Gives the function that takes it back. */
     async spend(...counts: Count[]): Promise<() => Promise<unknown>> {
-      // In order, so that a client who is already refused can't run up the wider counts and lock others out.
+      // In order, so that a client who is already refused can't run up the later counts and lock others out.
       for (const count of counts) {
         if (await allows(count)) continue;
         throw new ApiError(429, 'rate_limited', `Too many attempts. Try again in ${WINDOW_MINUTES} minutes.`);

@@ -44,7 +44,9 @@ export function linkStore({ clock, settings }: Platform) {
     /** Of two requests with the same link, one gets it. Other links to the same end die with it. */
     async use(tx: Database, token: string, purposes: Link['purpose'][]): Promise<Link> {
       const link = found(await tx.delete(links).where(matching(token, purposes)).returning());
-      await tx.delete(links).where(link.subjectId ? eq(links.subjectId, link.subjectId) : eq(links.purpose, link.purpose));
+      await tx
+        .delete(links)
+        .where(link.subjectId ? eq(links.subjectId, link.subjectId) : eq(links.purpose, link.purpose));
       return link;
     },
     isOpenFor: async (db: Database, subjectId: string) =>

@@ -78,7 +78,11 @@ export function signInHandlers(services: AccountServices) {
       if (invited && invited !== email) throw invalidField('email', `This invitation is for ${invited}.`);
       const passwordHash = await hashPassword(password);
       return signIn(deviceName || deviceNameOf(request), invitation, async (tx) => {
-        const [account] = await tx.insert(accounts).values({ name, email, passwordHash }).onConflictDoNothing().returning();
+        const [account] = await tx
+          .insert(accounts)
+          .values({ name, email, passwordHash })
+          .onConflictDoNothing()
+          .returning();
         const message = 'This e-mail already has an account. Sign in instead.';
         if (!account) throw new ApiError(409, 'email_taken', message, { email: message });
         return account;
@@ -90,10 +94,12 @@ export function signInHandlers(services: AccountServices) {
     async 'POST /auth/login'({ body: { email, password, invitation, deviceName }, request }) {
       const address = addressOf(request);
       const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
+      // A new password starts a new count, so a reset lets in someone who was locked out.
+      const target = hashToken(`${email} ${account?.passwordHash}`);
       const refund = await limits.spend(
-        ['wrongPasswordsAtOneAddress', `${address} ${email}`],
-        ['wrongPasswordsPerAddress', address],
-        ['wrongPasswordsPerEmail', email],
+        ['failedSignInsPerAddress', address],
+        ['wrongPasswordsAtOneAddress', `${address} ${target}`],
+        ['wrongPasswordsPerEmail', target],
       );
       // An unknown e-mail costs the same work as a known one.
       const decoyHash = await (decoy ??= hashPassword(newToken()));

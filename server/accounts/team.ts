@@ -20,14 +20,22 @@ const activeAdmins = (workspaceId: string) =>
 
 /** Changes to a team take turns, so that two Admins can't remove each other. */
 async function lockTeam(tx: Database, { member }: Actor): Promise<void> {
-  await tx.select({ id: workspaces.id }).from(workspaces).where(eq(workspaces.id, member.workspaceId)).for('no key update');
+  await tx
+    .select({ id: workspaces.id })
+    .from(workspaces)
+    .where(eq(workspaces.id, member.workspaceId))
+    .for('no key update');
   if ((await tx.$count(members, and(activeAdmins(member.workspaceId), eq(members.id, member.id)))) === 0) {
     throw forbidden('Only an Admin can do that.');
   }
 }
 
 async function lockMember(tx: Database, workspaceId: string, id: string): Promise<MemberRow> {
-  const [row] = await tx.select().from(members).where(and(present(workspaceId), eq(members.id, id))).for('no key update');
+  const [row] = await tx
+    .select()
+    .from(members)
+    .where(and(present(workspaceId), eq(members.id, id)))
+    .for('no key update');
   if (!row) throw notFound('member');
   return row;
 }
@@ -38,7 +46,10 @@ async function stepDown(tx: Database, { id, workspaceId, role }: MemberRow): Pro
   const others = and(activeAdmins(workspaceId), ne(members.id, id));
   const [heir] = await tx.select({ id: members.id }).from(members).where(others).orderBy(members.extension).limit(1);
   if (!heir) throw new ApiError(409, 'last_admin', 'A workspace needs an Admin. Make someone else an Admin first.');
-  await tx.update(workspaces).set({ ownerId: heir.id }).where(and(eq(workspaces.id, workspaceId), eq(workspaces.ownerId, id)));
+  await tx
+    .update(workspaces)
+    .set({ ownerId: heir.id })
+    .where(and(eq(workspaces.id, workspaceId), eq(workspaces.ownerId, id)));
 }
 
 export function teamHandlers({ db, log, clock, directory, presence, events, mail, links, limits }: AccountServices) {
@@ -49,25 +60,42 @@ export function teamHandlers({ db, log, clock, directory, presence, events, mail
     const row = await lockMember(tx, member.workspaceId, id);
     if (changes.role && changes.role !== 'admin') await stepDown(tx, row);
     const notifications = { ...row.notifications, ...changes.notifications };
-    return onlyRow(await tx.update(members).set({ ...changes, notifications }).where(eq(members.id, id)).returning());
+    return onlyRow(
+      await tx
+        .update(members)
+        .set({ ...changes, notifications })
+        .where(eq(members.id, id))
+        .returning(),
+    );
   }
 
   async function invite(tx: Database, actor: Actor, { email, role }: Checked<'POST /members', 'body'>) {
     const { workspaceId } = actor.member;
     await lockTeam(tx, actor);
     const taken = or(present(workspaceId), isNotNull(members.accountId));
-    const namesakes = await tx.select().from(members).where(and(eq(members.email, email), taken));
+    const namesakes = await tx
+      .select()
+      .from(members)
+      .where(and(eq(members.email, email), taken));
     const refusal = (message: string) => new ApiError(409, 'already_member', message, { email: message });
     if (namesakes.some((row) => row.accountId)) throw refusal('That e-mail already belongs to a member.');
     const invitedAt = new Date(clock.now());
     const [earlier] = namesakes;
     if (earlier) {
-      if (await links.isOpenFor(tx, earlier.id)) throw refusal('That e-mail is already invited. Remove it to invite again.');
+      if (await links.isOpenFor(tx, earlier.id))
+        throw refusal('That e-mail is already invited. Remove it to invite again.');
       return onlyRow(await tx.update(members).set({ role, invitedAt }).where(eq(members.id, earlier.id)).returning());
     }
-    const { last } = onlyRow(await tx.select({ last: max(members.extension) }).from(members).where(eq(members.workspaceId, workspaceId)));
+    const { last } = onlyRow(
+      await tx
+        .select({ last: max(members.extension) })
+        .from(members)
+        .where(eq(members.workspaceId, workspaceId)),
+    );
     const extension = (last ?? FIRST_EXTENSION) + 1;
-    return onlyRow(await tx.insert(members).values({ workspaceId, email, name: email, role, extension, invitedAt }).returning());
+    return onlyRow(
+      await tx.insert(members).values({ workspaceId, email, name: email, role, extension, invitedAt }).returning(),
+    );
   }
 
   async function mailInvitation({ member, office }: Actor, to: string, link: string): Promise<boolean> {
@@ -142,7 +170,11 @@ export function teamHandlers({ db, log, clock, directory, presence, events, mail
       // A new role may have moved the workspace's ownership.
       if (body.role) await directory.reload(row.workspaceId);
       else if (row.accountId) await directory.reloadAccount(row.accountId);
-      events.emit(row.workspaceId, { to: 'number', numberId: null, memberIds: [row.id] }, { type: 'changed', topic: 'members' });
+      events.emit(
+        row.workspaceId,
+        { to: 'number', numberId: null, memberIds: [row.id] },
+        { type: 'changed', topic: 'members' },
+      );
       return describe(row);
     },
 

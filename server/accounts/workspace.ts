@@ -39,10 +39,16 @@ export function workspaceHandlers({ db, settings, directory, events }: AccountSe
       const created = await db.transaction(async (tx) => {
         const { name, email, founder } = await lockUnseatedAccount(tx, accountId);
         // Else a removed member could start a workspace of their own, on the operator's trunk.
-        if (!founder && !settings.OPEN_SIGNUP) throw forbidden('This server is joined by invitation. Ask an Admin for one.');
+        if (!founder && !settings.OPEN_SIGNUP)
+          throw forbidden('This server is joined by invitation. Ask an Admin for one.');
         const ownerId = randomUUID();
         const timeZone = body.timeZone ?? timeZoneOf(body.defaultCountry);
-        const workspace = onlyRow(await tx.insert(workspaces).values({ ...body, timeZone, ownerId }).returning());
+        const workspace = onlyRow(
+          await tx
+            .insert(workspaces)
+            .values({ ...body, timeZone, ownerId })
+            .returning(),
+        );
         const owner = { id: ownerId, workspaceId: workspace.id, accountId, name, email, extension: FIRST_EXTENSION };
         await tx.insert(members).values({ ...owner, role: 'admin' });
         await tx.update(accounts).set({ founder: false }).where(eq(accounts.id, accountId));

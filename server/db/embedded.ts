@@ -3,14 +3,16 @@ import { once } from 'node:events';
 import { Duplex } from 'node:stream';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import type { PoolConfig } from 'pg';
+import type { Logger } from 'pino';
 import { packageFile } from '../paths';
+import { SettingError } from '../settings';
 import { lockFolder } from './folder-lock';
 
-/** A folder on disk, or memory that starts empty or from a dump. */
-export type EmbeddedStore = { folder: string } | { seedFile: string | null };
+/** A folder on disk, or memory that starts from a dump. */
+export type EmbeddedStore = { folder: string } | { seedFile: string };
 
 /** Stands in for the driver's TCP socket. The driver writes whole messages, a query's together. */
-function connectTo(thread: Worker): Duplex {
+function connectTo(thread: Worker | undefined): Duplex {
   const { port1: near, port2: far } = new MessageChannel();
   const stream = new Duplex({
     read() {},
@@ -30,32 +32,61 @@ function connectTo(thread: Worker): Duplex {
   });
   near.on('message', (bytes: Uint8Array) => stream.push(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)));
   near.on('close', () => stream.destroy());
-  thread.postMessage(far, [far]);
-  return Object.assign(stream, { setNoDelay() {}, ref() {}, unref() {}, connect: () => process.nextTick(() => stream.emit('connect')) });
+  if (thread) thread.postMessage(far, [far]);
+  else far.close();
+  return Object.assign(stream, {
+    setNoDelay() {},
+    ref() {},
+    unref() {},
+    connect: () => process.nextTick(() => stream.emit('connect')),
+  });
 }
 
-export async function startEmbedded(store: EmbeddedStore): Promise<{ config: PoolConfig; close(): Promise<void> }> {
+const RESTART_PAUSE_MS = 1000;
+
+export async function startEmbedded(store: EmbeddedStore, log: Logger) {
   const unlock = 'folder' in store ? await lockFolder(store.folder) : undefined;
-  const thread = new Worker(packageFile('dist/database-thread.js'), { workerData: store, execArgv: [] });
-  await once(thread, 'message').catch(async (error: unknown) => {
+  let thread: Worker | undefined;
+  let restart: NodeJS.Timeout | undefined;
+  const spawn = () =>
+    (thread = new Worker(packageFile('dist/database-thread.js'), { workerData: store, execArgv: [] }));
+
+  /** Live calls go on without the database, so its failure must not end the process. */
+  function watch(watched: Worker) {
+    watched.on('error', (error) => log.error({ err: error }, 'The embedded database failed'));
+    watched.on('exit', () => {
+      if (thread !== watched) return;
+      thread = undefined;
+      log.error('The embedded database stopped, and will be started again. Is the disk full?');
+      restart = setTimeout(() => watch(spawn()), RESTART_PAUSE_MS);
+    });
+  }
+
+  const first = spawn();
+  await once(first, 'message').catch(async (error: Error) => {
     await unlock?.();
-    throw error;
+    throw new SettingError(`DATA_DIR: the embedded database could not be opened (${error.message})`);
   });
+  watch(first);
+
+  // A pool of one is the mutex: a transaction holds the only connection, and other queries wait their turn.
+  const config: PoolConfig = {
+    stream: () => connectTo(thread),
+    user: 'postgres',
+    database: 'postgres',
+    ssl: false,
+    max: 1,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 30_000,
+  };
   return {
-    // A pool of one is the mutex: a transaction holds the only connection, and other queries wait their turn.
-    config: {
-      stream: () => connectTo(thread),
-      user: 'postgres',
-      database: 'postgres',
-      ssl: false,
-      max: 1,
-      idleTimeoutMillis: 0,
-      connectionTimeoutMillis: 30_000,
-    },
+    config,
     async close() {
-      thread.postMessage('close');
-      await once(thread, 'message');
-      await thread.terminate();
+      clearTimeout(restart);
+      const last = thread;
+      thread = undefined;
+      last?.postMessage('close');
+      if (last) await new Promise((exited) => last.once('exit', exited));
       await unlock?.();
     },
   };

@@ -22,7 +22,9 @@ export async function migrateSchema(client: pg.Client, settingName: string): Pro
   await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
   const [stored, known] = [await storedVersion(client), schemaVersion()];
   if (stored > known) {
-    throw new SettingError(`${settingName}: this data is from a newer release. Upgrade Cloud Phone; nothing was changed`);
+    throw new SettingError(
+      `${settingName}: this data is from a newer release. Upgrade Cloud Phone; nothing was changed`,
+    );
   }
   if (stored < known) {
     await client.query('create extension if not exists pg_trgm');

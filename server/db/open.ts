@@ -41,7 +41,7 @@ export async function openDatabase(
   log: Logger,
   store: EmbeddedStore = { folder: join(settings.DATA_DIR, 'database') },
 ): Promise<OpenDatabase> {
-  const embedded = settings.DATABASE_URL ? undefined : await startEmbedded(store);
+  const embedded = settings.DATABASE_URL ? undefined : await startEmbedded(store, log);
   const settingName = embedded ? 'DATA_DIR' : 'DATABASE_URL';
   const config = embedded?.config ?? {
     connectionString: settings.DATABASE_URL,

@@ -1,5 +1,5 @@
 // Workspaces, members, numbers and sign-ins in memory. Every server holds all of them and re-reads what changes.
-import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
+import { and, type Column, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import type { PhoneNumber } from '@/shared/model';
 import { devices, members, workspaces } from '../accounts/tables';
 import type { Actor, SignIn } from '../http/handlers';
@@ -20,13 +20,19 @@ export interface FullDirectory extends Directory {
   close(): Promise<void>;
 }
 
+interface HeldOffice extends Office {
+  members: Map<string, Colleague>;
+  numbers: Map<string, PhoneNumber>;
+  accountIds: Set<string>;
+}
+
 type MemberRow = typeof members.$inferSelect;
 type DeviceRow = typeof devices.$inferSelect;
 type Subject = { kind: 'workspace' | 'account'; id: string } | { kind: 'everything' };
 
 export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 'log'>): Promise<FullDirectory> {
   const { db, cluster, log } = platform;
-  const offices = new Map<string, Office & { members: Map<string, Colleague> }>();
+  const offices = new Map<string, HeldOffice>();
   const activeNumbers = new Map<string, PhoneNumber>();
   const signIns = new Map<string, SignIn>();
   const tokensOf = new Map<string, string[]>();
@@ -44,53 +50,53 @@ export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 
   }
 
   function seat(row: MemberRow, accountId: string, signedIn: DeviceRow[]) {
+    const office = offices.get(row.workspaceId);
     setDevices(accountId, signedIn);
     seats.set(accountId, { workspaceId: row.workspaceId, memberId: row.id });
-    offices.get(row.workspaceId)?.members.set(row.id, colleagueOf(row, signedIn));
+    office?.members.set(row.id, colleagueOf(row, signedIn));
+    office?.accountIds.add(accountId);
   }
 
-  async function readWorkspace(id: string) {
-    const seated = and(eq(members.workspaceId, id), isNotNull(members.accountId));
-    const [[row], memberRows, deviceRows, numberRows] = await Promise.all([
-      db.select().from(workspaces).where(eq(workspaces.id, id)),
+  function forget({ workspace, numbers: held, accountIds }: HeldOffice) {
+    for (const number of held.values())
+      if (activeNumbers.get(number.e164) === number) activeNumbers.delete(number.e164);
+    for (const accountId of accountIds) {
+      // Unless the account has since joined another workspace.
+      if (seats.get(accountId)?.workspaceId !== workspace.id) continue;
+      seats.delete(accountId);
+      setDevices(accountId, []);
+    }
+  }
+
+  /** One workspace, or all of them, in four queries. */
+  async function readWorkspaces(id?: string) {
+    const within = (column: Column) => (id ? eq(column, id) : undefined);
+    const seated = and(within(members.workspaceId), isNotNull(members.accountId));
+    const seatedAccounts = db.select({ id: members.accountId }).from(members).where(seated);
+    const [workspaceRows, memberRows, deviceRows, numberRows] = await Promise.all([
+      db.select().from(workspaces).where(within(workspaces.id)),
       db.select().from(members).where(seated).orderBy(members.extension),
-      db
-        .select()
-        .from(devices)
-        .where(inArray(devices.accountId, db.select({ id: members.accountId }).from(members).where(seated))),
+      db.select().from(devices).where(inArray(devices.accountId, seatedAccounts)),
       db
         .select()
         .from(numbers)
-        .where(and(eq(numbers.workspaceId, id), ne(numbers.state, 'released')))
+        .where(and(within(numbers.workspaceId), ne(numbers.state, 'released')))
         .orderBy(numbers.createdAt),
     ]);
-    if (!row) return;
-    for (const old of offices.get(id)?.numbers.values() ?? []) {
-      if (activeNumbers.get(old.e164) === old) activeNumbers.delete(old.e164);
+    for (const row of workspaceRows) {
+      const old = offices.get(row.id);
+      if (old) forget(old);
+      const contents = { members: new Map(), numbers: new Map(), accountIds: new Set<string>() };
+      offices.set(row.id, { workspace: workspaceRecordOf(row), policy: row.policy, ...contents });
     }
-    const held = numberRows.map(numberRecordOf);
-    for (const number of held) if (number.state === 'active') activeNumbers.set(number.e164, number);
-    offices.set(id, {
-      workspace: workspaceRecordOf(row),
-      policy: row.policy,
-      members: new Map(),
-      numbers: new Map(held.map((number) => [number.id, number])),
-    });
+    for (const number of numberRows.map(numberRecordOf)) {
+      offices.get(number.workspaceId)?.numbers.set(number.id, number);
+      if (number.state === 'active') activeNumbers.set(number.e164, number);
+    }
     const byAccount = new Map<string, DeviceRow[]>();
-    for (const device of deviceRows) byAccount.set(device.accountId, [...(byAccount.get(device.accountId) ?? []), device]);
-    for (const member of memberRows) {
-      if (member.accountId) seat(member, member.accountId, byAccount.get(member.accountId) ?? []);
-    }
-    for (const [accountId, { workspaceId, memberId }] of seats) {
-      // Removal ends a member's sign-ins with their seat.
-      if (workspaceId === id && !offices.get(id)?.members.has(memberId)) unseat(accountId);
-    }
-    for (const listener of listeners) listener(id);
-  }
-
-  function unseat(accountId: string) {
-    seats.delete(accountId);
-    setDevices(accountId, []);
+    for (const row of deviceRows) byAccount.set(row.accountId, [...(byAccount.get(row.accountId) ?? []), row]);
+    for (const row of memberRows) if (row.accountId) seat(row, row.accountId, byAccount.get(row.accountId) ?? []);
+    for (const row of workspaceRows) for (const listener of listeners) listener(row.id);
   }
 
   async function readAccount(accountId: string) {
@@ -99,21 +105,22 @@ export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 
       db.select().from(devices).where(eq(devices.accountId, accountId)),
     ]);
     const before = seats.get(accountId);
-    if (before && before.memberId !== member?.id) await readWorkspace(before.workspaceId);
+    if (before && before.memberId !== member?.id) await readWorkspaces(before.workspaceId);
     if (!member) return setDevices(accountId, signedIn);
-    if (!offices.has(member.workspaceId)) return readWorkspace(member.workspaceId);
+    if (!offices.has(member.workspaceId)) return readWorkspaces(member.workspaceId);
     seat(member, accountId, signedIn);
     for (const listener of listeners) listener(member.workspaceId, member.id);
   }
 
   async function readEverything() {
-    for (const { id } of await db.select({ id: workspaces.id }).from(workspaces)) await readWorkspace(id);
+    await readWorkspaces();
+    // These are looked up again when next used.
     for (const accountId of [...tokensOf.keys()]) if (!seats.has(accountId)) setDevices(accountId, []);
   }
 
   const queue = reloadQueue<Subject>(log, (subject) => {
     if (subject.kind === 'everything') return readEverything();
-    return subject.kind === 'workspace' ? readWorkspace(subject.id) : readAccount(subject.id);
+    return subject.kind === 'workspace' ? readWorkspaces(subject.id) : readAccount(subject.id);
   });
 
   function reloadEverywhere(subject: Subject) {

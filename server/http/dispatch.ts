@@ -25,7 +25,8 @@ export type Dispatch = (
 function refusalFor(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isDiskFull(error)) return new ApiError(503, 'disk_full', "The server's disk is full, so nothing was saved.");
-  if (isDatabaseAway(error)) return new ApiError(503, 'database_away', 'The database is not answering. Try again soon.');
+  if (isDatabaseAway(error))
+    return new ApiError(503, 'database_away', 'The database is not answering. Try again soon.');
   return new ApiError(500, 'internal', 'Something went wrong on the server. Try again.');
 }
 

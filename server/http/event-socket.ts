@@ -64,7 +64,8 @@ function attend(socket: WebSocket, { log, clock, directory, presence, audiences,
   let silentBeats = 0;
   let messagesThisBeat = 0;
   const now = () => new Date(clock.now()).toISOString();
-  const sendText = (text: string) => (socket.bufferedAmount > MAX_UNREAD_BYTES ? socket.terminate() : socket.send(text));
+  const sendText = (text: string) =>
+    socket.bufferedAmount > MAX_UNREAD_BYTES ? socket.terminate() : socket.send(text);
   const send = (event: ServerEvent) => sendText(JSON.stringify(event));
 
   function leave() {
@@ -86,7 +87,8 @@ function attend(socket: WebSocket, { log, clock, directory, presence, audiences,
       // Again, since the sign-in may have ended meanwhile.
       const { member, deviceId } = await actorFor(directory, token);
       if (socket.readyState !== socket.OPEN) return;
-      if (presence.openApps(member.id).length >= MAX_APPS_PER_MEMBER) return void close(TRY_AGAIN_LATER, 'Too many apps');
+      if (presence.openApps(member.id).length >= MAX_APPS_PER_MEMBER)
+        return void close(TRY_AGAIN_LATER, 'Too many apps');
       send({ type: 'ready', now: now(), live: calls.liveFor(member.id), media });
       departures.push(audiences.join(member.workspaceId, member.id, { deviceId, send: sendText, close }));
       departures.push(presence.connect(member, { clientId: clientId ?? deviceId, deviceId }));

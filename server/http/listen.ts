@@ -22,7 +22,9 @@ export interface Listening {
 export async function listen({ HOST, PORT }: Settings): Promise<Listening> {
   let current = starting;
   // Longer than a reverse proxy keeps an idle connection, so that it never reuses one that is being closed.
-  const server = createServer({ keepAliveTimeout: 125_000, requestTimeout: 60_000 }, (...exchange) => current(...exchange));
+  const server = createServer({ keepAliveTimeout: 125_000, requestTimeout: 60_000 }, (...exchange) =>
+    current(...exchange),
+  );
   await once(server.listen({ host: HOST, port: PORT, backlog: 4096 }), 'listening').catch(({ code }) => {
     if (code === 'EADDRINUSE') throw new SettingError(`PORT: ${PORT} is already in use on ${HOST}`);
     if (code === 'EACCES') throw new SettingError(`PORT: this user may not listen on ${PORT}`);
