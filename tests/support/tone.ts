@@ -1,9 +1,8 @@
 // Sound for call tests: a Voice sends tones in real time, and an Ear says what came back. All of it is 8 kHz mono.
 import { readFileSync } from 'node:fs';
 import { chord } from '@/server/media/dtmf-tones';
-import { SAMPLE_RATE, SAMPLES_PER_MS } from '@/server/media/g711';
+import { decodeG711, SAMPLE_RATE, SAMPLES_PER_MS } from '@/server/media/g711';
 import type { Prompt } from '@/server/media/prompts';
-import { readWav } from '@/server/media/wav';
 import { packageFile } from '@/server/paths';
 import { until } from './until';
 
@@ -71,7 +70,7 @@ function hasPiece(samples: Int16Array, piece: Int16Array) {
   return false;
 }
 
-export const promptSamples = (prompt: Prompt) => readWav(readFileSync(packageFile(`assets/prompts/${prompt}.wav`)));
+export const promptSamples = (prompt: Prompt) => decodeG711(readFileSync(packageFile(`assets/prompts/${prompt}.ulaw`)), 'PCMU');
 
 export function describeSound(samples: Int16Array) {
   if (samples.length === 0) return 'no packets';
