@@ -46,7 +46,7 @@ function fromLink(text: string): string {
 /** Drops what surrounds a number: a label before it, and an extension or a remark in brackets after it. */
 const withoutDressing = (typed: string) =>
   fromLink(plainDigits(typed))
-    .replace(/^[^\d+*#]+/, '')
+    .replace(/^[^\d+*#]*[^\d+*#a-z]/i, '')
     .replace(/\s\([^\d)]*\)$/, '')
     .replace(EXTENSION, '$1')
     .replace(/[\s.,;'"”’>\]]+$/, '');

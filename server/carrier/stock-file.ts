@@ -93,11 +93,13 @@ export function readStock(text: string): AvailableNumber[] {
   const stock = new Map<string, AvailableNumber>();
   const problems: string[] = [];
   rows.forEach((cells, index) => {
-    if (index <= headerAt || cells.every((cell) => cell === '') || cells[0]?.startsWith('#') || isHeader(cells)) return;
+    if (index <= headerAt || cells.every((cell) => cell === '') || cells[0]?.startsWith('# ') || isHeader(cells))
+      return;
     try {
       if (cells.slice(header.length).some(Boolean)) {
         refuse('it has more cells than there are headings. Put quotes around a cost with a decimal comma');
       }
+      if (cells.length <= Math.max(...places)) refuse('it has fewer cells than there are headings');
       const [line = '', cost = '', voice = '', sms = ''] = places.map((place) => cells[place]);
       const number = {
         ...readLine(line),
