@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 // The `cloud-phone` command.
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
+import { parseEnv } from 'node:util';
 import { startServer } from './main';
 import { readSettings, SettingError, type Settings } from './settings';
 import { VERSION } from './version';
@@ -18,8 +19,9 @@ Settings come from the environment, or from a .env file in the current folder.
 With none, it serves http://127.0.0.1:8080 on the sandbox carrier and keeps its data in ./data.`;
 
 function loadSettings(): Settings {
-  if (existsSync('.env')) process.loadEnvFile();
-  return readSettings(process.env);
+  // Not process.loadEnvFile, which loses the first setting behind the byte-order mark that some editors write.
+  const file = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8').replace(/^\ufeff/, '')) : {};
+  return readSettings({ ...file, ...process.env });
 }
 
 const nextSignal = () => new Promise((heard) => process.once('SIGINT', heard).once('SIGTERM', heard));

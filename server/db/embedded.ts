@@ -44,8 +44,13 @@ function connectTo(thread: Worker | undefined): Duplex {
 
 const RESTART_PAUSE_MS = 1000;
 
+function blameDataDir(error: Error): never {
+  if (error instanceof SettingError) throw error;
+  throw new SettingError(`DATA_DIR: the embedded database could not be opened (${error.message})`);
+}
+
 export async function startEmbedded(store: EmbeddedStore, log: Logger) {
-  const unlock = 'folder' in store ? await lockFolder(store.folder) : undefined;
+  const unlock = 'folder' in store ? await lockFolder(store.folder).catch(blameDataDir) : undefined;
   let thread: Worker | undefined;
   let restart: NodeJS.Timeout | undefined;
   const spawn = () =>
@@ -65,7 +70,7 @@ export async function startEmbedded(store: EmbeddedStore, log: Logger) {
   const first = spawn();
   await once(first, 'message').catch(async (error: Error) => {
     await unlock?.();
-    throw new SettingError(`DATA_DIR: the embedded database could not be opened (${error.message})`);
+    blameDataDir(error);
   });
   watch(first);
 

@@ -1,5 +1,5 @@
 // Durable jobs on pg-boss. Its own workers take one batch per poll, so a slow job would hold up the rest; these don't.
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Jobs } from '../platform';
@@ -8,10 +8,29 @@ const AT_ONCE = 20;
 const POLL_MS = 1000;
 /** A job that has run for this long is taken to have died with its server, and is tried again. */
 const ABANDONED_AFTER_SEC = 60;
+const CREATION_LOCK = 7_268_002;
+
+const over = (connection: Pool | PoolClient): PgBoss.Db => ({
+  executeSql: (text, values) => connection.query(text, values),
+});
+
+/** Under a lock, since two servers that create queues at once deadlock inside pg-boss. */
+async function createQueue(pool: Pool, name: string): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query(`begin; select pg_advisory_xact_lock(${CREATION_LOCK})`);
+    await new PgBoss({ db: over(client) }).createQueue(name);
+    await client.query('commit');
+    client.release();
+  } catch (error) {
+    client.release(true);
+    throw error;
+  }
+}
 
 export async function startJobs(pool: Pool, log: Logger): Promise<Jobs & { close(): Promise<void> }> {
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => pool.query(text, values) },
+    db: over(pool),
     schedule: false,
     maintenanceIntervalSeconds: 30,
     // A job's data may hold a message's text, so finished ones are not kept for long.
@@ -31,7 +50,7 @@ export async function startJobs(pool: Pool, log: Logger): Promise<Jobs & { close
 
   const define: Jobs['define'] = async (name, { retries, firstDelaySec }, handler) => {
     type Data = Parameters<typeof handler>[0];
-    await boss.createQueue(name);
+    await createQueue(pool, name);
     let active = 0;
     let fetching = false;
     let wanted = false;

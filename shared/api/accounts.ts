@@ -1,6 +1,7 @@
 // Endpoints for sign-in, the workspace, its members and their devices.
 import { z } from 'zod';
 import { COUNTRIES } from '../countries';
+import { knownTimeZone } from '../hours';
 import { CHOSEN_STATUSES, FORWARD_MODES, ROLES } from '../model';
 import type { EndpointTable } from './endpoint';
 import { deviceRecord, memberRecord, pageOf, workspaceRecord } from './records';
@@ -16,16 +17,6 @@ const name = z.string().trim().min(1, 'Enter a name.').max(100, 'Use at most 100
 const linkToken = z.string().max(200);
 const deviceName = z.string().max(100).optional();
 const signedIn = z.object({ token: z.string() });
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    // PostgreSQL reads an offset such as +01:00 with the opposite sign, so only names are taken.
-    return /^[a-z]/i.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
-  } catch {
-    return false;
-  }
-}
-
 const workspaceFields = z.object({
   name,
   defaultCountry: z
@@ -33,7 +24,7 @@ const workspaceFields = z.object({
     .trim()
     .toUpperCase()
     .refine((code) => COUNTRIES.includes(code), 'Choose a supported country, by its two-letter code such as GB.'),
-  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone such as Europe/London.').optional(),
+  timeZone: z.string().trim().max(64).refine(knownTimeZone, 'Choose a time zone such as Europe/London.').optional(),
 });
 
 const ownChanges = z
