@@ -1,0 +1,19 @@
+// What draws each route. A screen's code is loaded when it is first opened.
+import { type ComponentType, lazy } from 'react';
+import type { RouteName, ScreenProps } from '@/lib/navigation/routes';
+
+const screen = <Name extends string, Props>(
+  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
+  name: Name,
+) => lazy(async () => ({ default: (await load())[name] }));
+
+export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
+  // Accounts
+  NotFound: screen(() => import('./navigation/not-found-screen'), 'NotFoundScreen'),
+
+  // Calling
+
+  // Contacts, numbers and the dashboard
+
+  // Messages and integrations
+};

@@ -1,0 +1,2 @@
+// Keeps time for lib/timers/after.ts.
+onmessage = ({ data: { id, ms } }) => setTimeout(() => postMessage(id), ms);
