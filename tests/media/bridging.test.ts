@@ -4,7 +4,8 @@ import type { MediaEngine, Source } from '@/server/media/contract';
 import { digitTone, ToneDetector } from '@/server/media/dtmf-tones';
 import { startMedia } from '@/server/media/engine';
 import { isSilent, TONES } from '../support/tone';
-import { bridge, engineOptions, EVENTS, expectUnbroken, leg, openCall, openPhone, plan, receivesMore } from './rig';
+import { bridge, EVENTS, leg, plan } from './plans';
+import { engineOptions, expectUnbroken, openCall, openPhone, receivesMore } from './rig';
 
 const { caller: CALLER, agent: AGENT, other: OTHER } = TONES;
 const music = (id: string): Source => ({ kind: 'sound', id, clips: [], loop: [{ tone: 'music' }] });
@@ -221,7 +222,10 @@ describe('digits', () => {
   test('tones are reported only where the plan listens, and are kept from the other side', async () => {
     const call = openCall(engine);
     call.room.apply(bridge('caller', 'agent', { listenForTones: ['agent'] }));
-    const [caller, agent] = await Promise.all([call.phone('caller', null), call.phone('agent', null, { digits: null })]);
+    const [caller, agent] = await Promise.all([
+      call.phone('caller', null),
+      call.phone('agent', null, { digits: null }),
+    ]);
     await receivesMore(agent, 5);
     await caller.voice.say(digitTone('9'));
     await agent.voice.say(Int16Array.from([...digitTone('*'), ...new Int16Array(640), ...digitTone('4')]));

@@ -61,8 +61,14 @@ test('every prompt is rendered, trimmed and unclipped', () => {
   expect(readdirSync(PROMPTS).sort(), 'run scripts/render-prompts.ts').toEqual(names.sort());
   for (const name of names) {
     const loudness = prompt(name).map(Math.abs);
-    expect(loudness.findIndex((sample) => sample > 500), name).toBeLessThan(250 * 8);
-    expect(loudness.every((sample) => sample < 30_000), name).toBe(true);
+    expect(
+      loudness.findIndex((sample) => sample > 500),
+      name,
+    ).toBeLessThan(250 * 8);
+    expect(
+      loudness.every((sample) => sample < 30_000),
+      name,
+    ).toBe(true);
   }
 });
 
@@ -71,7 +77,14 @@ describe('keypad tones', () => {
 
   test('every key is heard once at 40 ms, wherever it falls, and a repeated key twice', () => {
     for (let offset = 0; offset < 50; offset += 7) {
-      expect(detect(join(new Int16Array(offset), keys((key) => join(digitTone(key, 40), pause(50)))))).toBe(DIGITS);
+      expect(
+        detect(
+          join(
+            new Int16Array(offset),
+            keys((key) => join(digitTone(key, 40), pause(50))),
+          ),
+        ),
+      ).toBe(DIGITS);
     }
     expect(detect(join(digitTone('1', 60), pause(50), digitTone('1', 2000)))).toBe('11');
   });
@@ -115,7 +128,12 @@ test('a telephone event counts once when late, repeated or split into segments',
     const payload = Buffer.from([code, end ? 0x8a : 0x0a, duration >> 8, duration & 0xff]);
     return receiver.receive({ payloadType: 101, ssrc: 1, sequence: 0, marker: false, timestamp, payload }) ?? '-';
   };
-  const first = [receive(1000, 5, 800, true), receive(1000, 5, 160), receive(3000, 5, 160), receive(1000, 5, 800, true)];
+  const first = [
+    receive(1000, 5, 800, true),
+    receive(1000, 5, 160),
+    receive(3000, 5, 160),
+    receive(1000, 5, 800, true),
+  ];
   expect(first.join('')).toBe('5-5-');
   expect([receive(9000, 11, 0xffff), receive(9000 + 0xffff, 11, 160), receive(99_000, 16, 160)].join('')).toBe('#--');
 });

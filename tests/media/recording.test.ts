@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { readWav, wavSeconds } from '@/server/media/wav';
 import { hasTone, TONES } from '../support/tone';
-import { bridge, openCall, ownEngine, plan, receivesMore, tempFolder } from './rig';
+import { bridge, plan } from './plans';
+import { openCall, ownEngine, receivesMore, tempFolder } from './rig';
 
 const { caller: CALLER, agent: AGENT, other: OTHER } = TONES;
 const recorded = (file: string) => readWav(readFileSync(file));

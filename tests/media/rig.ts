@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
-import type { AudioPlan, MediaEngine, MediaEvent, RtpPeer, Source } from '@/server/media/contract';
+import type { MediaEngine, MediaEvent, RtpPeer } from '@/server/media/contract';
 import { startMedia, type MediaOptions } from '@/server/media/engine';
 import { decodeG711, encodeG711 } from '@/server/media/g711';
 import { buildRtp, parseRtp, sequenceDistance, timestampDistance, type RtpPacket } from '@/server/media/rtp';
@@ -16,8 +16,7 @@ import { bindUdp } from '@/server/media/udp';
 import { MediaClient } from '../support/media-client';
 import { Ear, Voice } from '../support/tone';
 import { until } from '../support/until';
-
-export const EVENTS = 101;
+import { describePeer, EVENTS } from './plans';
 
 export const engineOptions = (options: Partial<MediaOptions> = {}): MediaOptions => ({
   rtpPorts: { first: 26_000, last: 31_999 },
@@ -40,33 +39,6 @@ export function tempFolder() {
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
-
-export const leg = (legId: string): Source => ({ kind: 'leg', legId });
-export const plan = (hears: AudioPlan['hears'], rest: Partial<AudioPlan> = {}): AudioPlan => ({
-  hears,
-  listenForTones: [],
-  record: null,
-  ...rest,
-});
-export const bridge = (one: string, other: string, rest?: Partial<AudioPlan>) =>
-  plan({ [one]: leg(other), [other]: leg(one) }, rest);
-
-export const describePeer = (port: number, changes: Partial<RtpPeer> = {}): RtpPeer => ({
-  address: '127.0.0.1',
-  port,
-  codec: 'PCMU',
-  payloadType: changes.codec === 'PCMA' ? 8 : 0,
-  receivable: [
-    { payloadType: 0, codec: 'PCMU' },
-    { payloadType: 8, codec: 'PCMA' },
-  ],
-  digits: { send: EVENTS, receive: EVENTS },
-  packetMs: 20,
-  weSend: true,
-  peerSends: true,
-  srtp: null,
-  ...changes,
-});
 
 /** The trunk's end of a SIP leg whose port is `target`. */
 export async function openPhone(target: number, changes: Partial<RtpPeer> = {}) {
@@ -135,8 +107,7 @@ export function openCall(engine: MediaEngine, onEvent?: (event: MediaEvent) => v
     room,
     events,
     digits: () => events.flatMap((event) => (event.type === 'digit' ? event.digit : [])).join(''),
-    reports: (event: Partial<MediaEvent>) =>
-      expect.poll(() => events).toContainEqual(expect.objectContaining(event)),
+    reports: (event: Partial<MediaEvent>) => expect.poll(() => events).toContainEqual(expect.objectContaining(event)),
     /** A SIP leg, with its far end playing `hertz` unless that is left out. */
     async phone(legId: string, hertz?: number | null, changes?: Partial<RtpPeer>) {
       const phone = await openPhone(await room.openRtpLeg(legId), changes);

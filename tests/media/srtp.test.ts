@@ -10,7 +10,8 @@ import { buildWav } from '@/server/media/wav';
 import { describeWith, findProgram } from '../support/programs';
 import { hasTone, tone, TONES } from '../support/tone';
 import { until } from '../support/until';
-import { bridge, describePeer, openCall, ownEngine, tempFolder } from './rig';
+import { bridge, describePeer } from './plans';
+import { openCall, ownEngine, tempFolder } from './rig';
 
 const SUITES = ['AES_CM_128_HMAC_SHA1_80', 'AES_CM_128_HMAC_SHA1_32'] as const;
 const hex = (text: string) => Buffer.from(text, 'hex');
@@ -87,7 +88,7 @@ describeWith({ baresip: 'baresip-core' }, 'SRTP with baresip', () => {
     let said = '';
     baresip.stdout.on('data', (text) => (said += text));
     const [, sipPort] = await until(
-      () => /UDP:?\s+127\.0\.0\.1:(\d+)/.exec(said),
+      () => /127\.0\.0\.1:(\d+) \(UDP\)/.exec(said),
       () => said,
     );
 
@@ -107,7 +108,11 @@ describeWith({ baresip: 'baresip-core' }, 'SRTP with baresip', () => {
       socket.send(lines.join('\r\n'), Number(sipPort), '127.0.0.1');
     };
     const session = 'v=0\r\no=- 1 1 IN IP4 127.0.0.1\r\ns=-\r\nc=IN IP4 127.0.0.1\r\nt=0 0\r\n';
-    send('INVITE', '<sip:far@127.0.0.1>', `${session}m=audio ${rtpPort} RTP/SAVP 0\r\na=crypto:1 ${suite} inline:${key}\r\n`);
+    send(
+      'INVITE',
+      '<sip:far@127.0.0.1>',
+      `${session}m=audio ${rtpPort} RTP/SAVP 0\r\na=crypto:1 ${suite} inline:${key}\r\n`,
+    );
     const answer = await until(
       () => replies.find((reply) => reply.startsWith('SIP/2.0 200')),
       () => replies.join('') + said,

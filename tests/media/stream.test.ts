@@ -6,7 +6,8 @@ import { InboundStream } from '@/server/media/room/inbound-stream';
 import { LinkQuality } from '@/server/media/room/link-quality';
 import { OutboundStream } from '@/server/media/room/outbound-stream';
 import { timestampDistance, type RtpPacket } from '@/server/media/rtp';
-import { EVENTS, expectUnbroken, steps } from './rig';
+import { EVENTS } from './plans';
+import { expectUnbroken, steps } from './rig';
 
 function simulate(packetMs = 20) {
   let now = performance.now();
@@ -114,7 +115,9 @@ test('any run of sources, silences and digits gives one stream that keeps to the
     }
     expectUnbroken(sent);
     const audio = sent.filter((packet) => packet.payloadType === 0);
-    const drift = audio.map(({ timestamp, at }) => timestampDistance(sent[0].timestamp, timestamp) / 8 - at + sent[0].at);
+    const drift = audio.map(
+      ({ timestamp, at }) => timestampDistance(sent[0].timestamp, timestamp) / 8 - at + sent[0].at,
+    );
     expect(Math.max(...drift)).toBeLessThanOrEqual(100);
     expect(Math.min(...drift)).toBeGreaterThanOrEqual(-130);
     expect(Math.max(...sent.slice(1).map((packet, i) => packet.at - sent[i].at))).toBeLessThanOrEqual(250);
@@ -129,7 +132,8 @@ test('quality turns poor on lasting loss, not on one outage, and does not flap o
   const verdicts = (lostPerSecond: number[]) =>
     lostPerSecond.map((lost) => {
       sequence += lost;
-      for (let i = lost; i < 50; i++) inbound.admit({ ssrc: 1, sequence: sequence++ & 0xffff, timestamp: 0, marker: false });
+      for (let i = lost; i < 50; i++)
+        inbound.admit({ ssrc: 1, sequence: sequence++ & 0xffff, timestamp: 0, marker: false });
       quality.check(inbound);
       return quality.poor;
     });
