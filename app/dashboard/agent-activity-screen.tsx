@@ -47,7 +47,7 @@ export function AgentActivityScreen({ id }: ScreenProps<'AgentActivity'>) {
             </Section>
             <DayChart days={daysOf(stats, id)} range={range} onRange={setRange} />
             <DayGroups {...calls} timeOf={(call) => call.startedAt} empty={NO_CALLS}>
-              {(call) => <CallRow call={call} onPress={() => navigate('CallDetail', { id: call.id })} />}
+              {(call) => <CallRow timeOnly call={call} onPress={() => navigate('CallDetail', { id: call.id })} />}
             </DayGroups>
           </>
         )}

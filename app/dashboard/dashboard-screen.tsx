@@ -1,5 +1,5 @@
 // The team now and today, and its calls by day.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Group, Section } from '@/components/card';
@@ -14,6 +14,7 @@ import { useWide } from '@/hooks/use-layout';
 import { useMembers } from '@/hooks/use-workspace';
 import { liveStatus, statusCounts, talkTime } from '@/lib/dashboard/figures';
 import { navigate } from '@/lib/navigation/navigate';
+import { every } from '@/lib/timers/every';
 import { averageRating, type Figures, NO_FIGURES } from '@/shared/figures';
 import type { Member } from '@/shared/model';
 import { DayChart } from './day-chart';
@@ -56,8 +57,11 @@ function MemberToday({ member, figures }: { member: Member; figures: Figures }) 
 
 export function DashboardScreen() {
   const [range, setRange] = useState(7);
-  const query = useApi('GET /stats', { query: { days: range } }, { keepPrevious: true, refetchInterval: 60_000 });
+  const query = useApi('GET /stats', { query: { days: range } }, { keepPrevious: true });
   const { members } = useMembers();
+  const { refetch } = query;
+  // No event marks midnight, when today's figures start again.
+  useEffect(() => every(60_000, () => void refetch()), [refetch]);
   return (
     <Screen scroll title="Dashboard" maxWidth={DASHBOARD_WIDTH}>
       <Loaded query={query}>

@@ -4,9 +4,10 @@ import type { Call } from '@/shared/model';
 import type { CallFacts, CallLog } from '../calls/contract';
 import { matchContact } from '../contacts/match';
 import type { Platform } from '../platform';
+import { whoMissed } from './missed';
 import { readCalls } from './reading';
 import { callLogHandlers } from './routes';
-import { storeCalls, wasMissed } from './store';
+import { storeCalls } from './store';
 import { calls } from './tables';
 
 const VOICEMAIL_AT_ONCE = 20;
@@ -21,15 +22,8 @@ export function startCallLog(platform: Platform) {
     events.emit(call.workspaceId, { to: 'number', numberId: call.numberId, memberIds }, { type: 'call.state', call });
   }
 
-  function whoMissed({ workspaceId, numberId, colleagueId, direction, members }: CallFacts): string[] {
-    if (colleagueId) return [colleagueId];
-    if (direction === 'outbound' || !numberId) return [];
-    if (members.length > 0) return members.map(({ memberId }) => memberId);
-    return directory.office(workspaceId)?.numbers.get(numberId)?.assignees ?? [];
-  }
-
   function stateChanged(call: Call, before: Call['state'] | null, facts: CallFacts): void {
-    const memberIds = wasMissed(call.state) ? whoMissed(facts) : [];
+    const memberIds = whoMissed(directory, facts);
     if (memberIds.length > 0)
       events.emit(call.workspaceId, { to: 'members', memberIds }, { type: 'call.missed', call });
     for (const listener of listeners) {

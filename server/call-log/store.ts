@@ -6,10 +6,9 @@ import type { CallFacts } from '../calls/contract';
 import { contactIdFor } from '../contacts/match';
 import type { Database } from '../db/database';
 import { changeCalls } from '../stats/tally';
+import { wasMissed } from './missed';
 import { readCalls } from './reading';
 import { type CallKind, callMembers, calls } from './tables';
-
-export const wasMissed = (state: CallState): boolean => state === 'missed' || state === 'voicemail';
 
 function kindOf({ state, direction, colleagueId }: CallFacts, memberId?: string): CallKind {
   const incoming = colleagueId ? memberId === colleagueId : direction === 'inbound';
