@@ -2,8 +2,8 @@
 import type { callEndpoints } from '@/shared/api/calls';
 import type { Call, PhoneNumber } from '@/shared/model';
 import { emergencyNumber, readNumber } from '@/shared/phone';
-import { visibleNumber } from '../access/visibility';
-import { ApiError, forbidden, invalidField, notFound } from '../http/api-error';
+import { numberToUse } from '../access/numbers';
+import { ApiError, invalidField, notFound } from '../http/api-error';
 import type { Actor, Handlers } from '../http/handlers';
 import type { Office } from '../platform';
 import type { Commands } from './commands';
@@ -63,9 +63,8 @@ export function callHandlers(
 
   function voiceNumber(actor: Actor, numberId: string): PhoneNumber {
     if (!numberId) throw invalidField('numberId', 'Choose the number to call from.');
-    const number = visibleNumber(actor, numberId);
-    if (!number.assignees.includes(actor.member.id)) throw forbidden('That number is not assigned to you.');
-    if (number.state !== 'active' || !number.voice) throw invalidField('numberId', 'That number cannot make calls.');
+    const number = numberToUse(actor, numberId);
+    if (!number.voice) throw invalidField('numberId', 'That number cannot make calls.');
     return number;
   }
 
