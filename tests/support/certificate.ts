@@ -1,16 +1,8 @@
 // Makes a self-signed certificate with openssl, for a TLS server on loopback.
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
-
-/** A folder that is removed when the test ends. */
-export function scratchFolder(prefix: string) {
-  const folder = mkdtempSync(join(tmpdir(), `${prefix}-`));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
+import { scratchFolder } from './launch';
 
 export function makeCertificate(names = 'DNS:localhost,IP:127.0.0.1') {
   const folder = scratchFolder('certificate');
