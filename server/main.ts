@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { Endpoints } from '@/shared/api';
 import { startAccounts } from './accounts';
 import { startCallLog } from './call-log';
+import { startCalls } from './calls';
+import { openTrunk, trunkOptions } from './carrier/sip/trunk';
 import { openStock } from './carrier/stock';
 import { type Clock, systemClock } from './clock';
 import { singleServer } from './cluster/single';
@@ -25,10 +27,12 @@ import { website } from './http/website';
 import { startJobs } from './jobs/queue';
 import { createLog } from './log';
 import { smtpMail } from './mail/smtp';
+import { mediaOptions, startMedia } from './media/engine';
 import { startNumbers } from './numbers';
 import type { NumberSupply } from './numbers/supply';
 import { packageFile } from './paths';
 import type { Mail, Platform } from './platform';
+import { startSandbox } from './sandbox';
 import { localUrl, type Settings } from './settings';
 import { startStats } from './stats';
 import { Teardown } from './teardown';
@@ -62,7 +66,14 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const keyFor = await loadKeys(db);
   const pages: RequestHandler[] = [website(overrides.websiteFolder ?? packageFile('dist/web'))];
 
-  const mail = overrides.mail ?? smtpMail(settings);
+  const media = teardown.add(await startMedia(mediaOptions(settings, log)));
+  const trunk = teardown.add(await openTrunk({ ...trunkOptions(settings), log, clock }));
+  const sandbox = settings.sandbox
+    ? teardown.add(await startSandbox({ log, db, directory }, { trunk, media, server: http.server }))
+    : null;
+  if (sandbox) pages.push(sandbox.page.router);
+
+  const mail = overrides.mail ?? (sandbox && !settings.SMTP_URL ? sandbox.mailbox : smtpMail(settings));
   const events = { emit: audiences.emit };
   const platform: Platform = { settings, log, clock, db, cluster, directory, presence, events, jobs, mail, keyFor };
 
@@ -70,21 +81,28 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const accounts = teardown.add(await startAccounts(platform, { directory, hashCost: overrides.hashCost }));
   const stockFile = settings.sandbox ? undefined : settings.NUMBER_STOCK;
   const stock = stockFile ? teardown.add(await openStock(stockFile, log)) : null;
-  const numbers = teardown.add(await startNumbers(platform, { supply: overrides.supply ?? stock }));
+  const numbers = teardown.add(await startNumbers(platform, { supply: overrides.supply ?? sandbox?.supply ?? stock }));
   const dialling = teardown.add(await startDialling(platform));
   const history = startCallLog(platform);
 
-  const calls = {
-    liveFor: () => [],
-    grantFor: async () => ({ token: '', iceServers: [], expiresAt: new Date(clock.now() + 600_000).toISOString() }),
-    drain: async () => {},
-  };
+  const calls = teardown.add(
+    await startCalls(platform, {
+      trunk,
+      media,
+      callLog: history.callLog,
+      gate: dialling.gate,
+      waker: { ring() {}, stop() {} },
+      alerts: { forwarded() {} },
+      setGreeting: numbers.setGreeting,
+    }),
+  );
 
   const handlers: Partial<Handlers<Endpoints>> = {
     ...accounts.handlers,
     ...numbers.handlers,
     ...dialling.handlers,
     ...history.handlers,
+    ...calls.handlers,
     ...startContacts(platform).handlers,
     ...startStats(platform).handlers,
   };
@@ -94,6 +112,7 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   // Added again so that requests and jobs stop before the features that they use.
   teardown.add(jobs);
   teardown.add(http);
+  if (sandbox) teardown.add(sandbox.page);
   teardown.add(serveEvents(http.server, { log, clock, directory, presence, audiences, dispatch, calls }));
 
   return {
@@ -102,6 +121,9 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
     firstAccountLink: accounts.firstAccountLink,
     calls,
     numbers,
+    trunk,
+    media,
+    sandbox,
     callLog: history.callLog,
     gate: dialling.gate,
   };
