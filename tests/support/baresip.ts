@@ -7,11 +7,12 @@ import { expect, onTestFinished } from 'vitest';
 import { SAMPLE_RATE } from '@/server/media/g711';
 import { buildWav, WAV_HEADER_BYTES } from '@/server/media/wav';
 import { freePorts, launch, scratchFolder } from './launch';
+import { tone } from './tone';
 
 export const BARESIP = { baresip: 'baresip-core' };
 
 /** A call ends with its sound. */
-const TONE_SECONDS = 90;
+const TONE_MS = 90_000;
 const MODULES = ['g711', 'aufile', 'aubridge', 'sndfile', 'srtp'];
 const APPS = ['account', 'menu', 'ctrl_tcp'];
 
@@ -30,10 +31,6 @@ export async function startBaresip({ number, toneHz, codec = 'PCMU', packetMs = 
   // It takes the next port too, for TLS.
   const port = await freePorts();
   const controlPort = port + 2;
-  const tone = Int16Array.from(
-    { length: TONE_SECONDS * SAMPLE_RATE },
-    (_, at) => 8000 * Math.sin((2 * Math.PI * toneHz * at) / SAMPLE_RATE),
-  );
   const config = [
     `sip_listen 127.0.0.1:${port}`,
     'net_interface 127.0.0.1',
@@ -49,7 +46,7 @@ export async function startBaresip({ number, toneHz, codec = 'PCMU', packetMs = 
     ...APPS.map((name) => `module_app ${name}.so`),
   ];
   const account = `regint=0;answermode=auto;audio_codecs=${codec};ptime=${packetMs}${srtp ? ';mediaenc=srtp-mand' : ''}`;
-  writeFileSync(join(folder, 'tone.wav'), buildWav(tone));
+  writeFileSync(join(folder, 'tone.wav'), buildWav(tone(toneHz, TONE_MS)));
   writeFileSync(join(folder, 'config'), `${config.join('\n')}\n`);
   writeFileSync(join(folder, 'accounts'), `<sip:${number}@127.0.0.1>;${account}\n`);
   const baresip = launch('baresip', ['-4', '-f', folder], folder);

@@ -1,9 +1,9 @@
 // How a trunk is set up, and how the operator's settings say it.
 import { X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 import type { Logger } from 'pino';
 import type { Clock } from '../../clock';
+import { readSettingFile } from '../../setting-files';
 import { SettingError, type Settings } from '../../settings';
 import { readRange } from './carrier';
 import type { Credentials } from './digest';
@@ -59,27 +59,18 @@ function readTrunkUri(text: string): Pick<TrunkOptions, 'peer' | 'transport' | '
   };
 }
 
-function checked<T>(name: string, problem: string, read: () => T): T {
-  try {
-    return read();
-  } catch (error) {
-    throw new SettingError(`${name}: ${problem} (${error instanceof Error ? error.message : String(error)})`);
-  }
-}
-
-function readTlsFiles(settings: Settings): TlsFiles {
-  const [ca, cert, key] = (['SIP_TLS_CA', 'SIP_TLS_CERT', 'SIP_TLS_KEY'] as const).map((name) => {
-    const path = settings[name];
-    return path && checked(name, "can't be read", () => readFileSync(path, 'utf8'));
-  });
-  if (cert && !key) throw new SettingError('SIP_TLS_KEY: is needed with SIP_TLS_CERT');
-  if (key && !cert) throw new SettingError('SIP_TLS_CERT: is needed with SIP_TLS_KEY');
-  if (ca !== undefined) checked('SIP_TLS_CA', 'must be a PEM certificate', () => new X509Certificate(ca));
-  if (cert) {
-    checked('SIP_TLS_CERT', 'must be a PEM certificate', () => new X509Certificate(cert));
-    checked('SIP_TLS_KEY', "must be that certificate's unencrypted PEM key", () => createSecureContext({ cert, key }));
-  }
-  return { ca, cert, key };
+function readTlsFiles({ SIP_TLS_CA, SIP_TLS_CERT, SIP_TLS_KEY }: Settings): TlsFiles {
+  if (SIP_TLS_CERT && !SIP_TLS_KEY) throw new SettingError('SIP_TLS_KEY: is needed with SIP_TLS_CERT');
+  if (SIP_TLS_KEY && !SIP_TLS_CERT) throw new SettingError('SIP_TLS_CERT: is needed with SIP_TLS_KEY');
+  const read = (setting: string, path: string | undefined, check: (pem: string) => unknown) =>
+    path &&
+    readSettingFile(setting, path, (pem) => {
+      check(pem);
+      return pem;
+    });
+  const ca = read('SIP_TLS_CA', SIP_TLS_CA, (pem) => new X509Certificate(pem));
+  const cert = read('SIP_TLS_CERT', SIP_TLS_CERT, (pem) => new X509Certificate(pem));
+  return { ca, cert, key: read('SIP_TLS_KEY', SIP_TLS_KEY, (key) => createSecureContext({ cert, key })) };
 }
 
 /** In the sandbox: loopback, a free port, and no peer until the sandbox carrier is up. */
