@@ -1,0 +1,116 @@
+// What a member can do to a live call. Each shows at once, and is repeated until the server has it.
+import { isRefusal } from '@/lib/api/errors';
+import type { MicrophoneProblem } from '@/lib/audio/capture-contract';
+import { openMicrophone, useMicrophone } from '@/lib/audio/microphone';
+import { openWrapUp } from '@/lib/call-log/wrap-up';
+import type { Sent } from '@/shared/api';
+import { changeCall, holdMicrophone, trackedCall } from './live-calls';
+import { clientId, newId, request, showFailure, statusOfError } from './server-line';
+import { useCalling } from './store';
+import { titleOf } from './wording';
+
+type Action = Sent<'POST /calls/:id/actions', 'body'>;
+
+const REPEAT_MS = 500;
+const isLive = (id: string) => (trackedCall(id)?.live.phase ?? 'ended') !== 'ended';
+
+/** Gives whether the server took the action. A refusal is shown, unless the call is simply over. */
+async function deliver(id: string, body: Action, stillWanted = () => isLive(id)): Promise<boolean> {
+  do {
+    try {
+      await request('POST /calls/:id/actions', { params: { id }, body });
+      return true;
+    } catch (error) {
+      if (isRefusal(error)) {
+        if (statusOfError(error) !== 404 && body.action !== 'acknowledge' && isLive(id)) showFailure(error);
+        return false;
+      }
+    }
+    await new Promise((resume) => setTimeout(resume, REPEAT_MS));
+  } while (stillWanted());
+  return false;
+}
+
+export function acknowledge(id: string): void {
+  void deliver(id, { action: 'acknowledge', clientId: clientId() }, () => trackedCall(id)?.live.phase === 'ringing');
+}
+
+/** Runs `proceed` with the microphone open: in this very tick if it already is. */
+export async function withMicrophone(
+  proceed: () => Promise<void>,
+  onProblem: (problem: MicrophoneProblem) => void,
+): Promise<void> {
+  const release = holdMicrophone();
+  try {
+    const problem = useMicrophone.getState().track ? null : await openMicrophone();
+    if (problem) onProblem(problem);
+    else await proceed();
+  } finally {
+    release();
+  }
+}
+
+function claim(id: string, body: Action, stillOffered: () => boolean): void {
+  void withMicrophone(
+    async () => {
+      if (!stillOffered() || trackedCall(id)?.claimed) return;
+      const delivered = deliver(id, body, () => trackedCall(id)?.claimed ?? false);
+      changeCall(id, { claimed: true, involved: true });
+      useCalling.setState({ expanded: true, blocked: null });
+      if (!(await delivered)) changeCall(id, { claimed: false });
+    },
+    (problem) =>
+      useCalling.setState({ blocked: { problem, retry: () => claim(id, body, stillOffered), useOwnPhone: null } }),
+  );
+}
+
+export function accept(id: string): void {
+  const ringing = () => trackedCall(id)?.live.phase === 'ringing' && !trackedCall(id)?.left;
+  claim(id, { action: 'answer', clientId: clientId() }, ringing);
+}
+
+export function moveHere(id: string): void {
+  claim(id, { action: 'move', to: 'app', clientId: clientId() }, () => isLive(id));
+}
+
+export const moveToPhone = (id: string): void => void deliver(id, { action: 'move', to: 'phone' });
+
+async function leave(id: string, left: 'declined' | 'hung_up'): Promise<void> {
+  const action = left === 'declined' ? 'decline' : 'hangup';
+  const delivered = deliver(id, { action }, () => isLive(id) && trackedCall(id)?.left === left);
+  changeCall(id, { left, claimed: false });
+  await delivered;
+}
+
+export const decline = (id: string): void => void leave(id, 'declined');
+
+export function hangUp(id: string): void {
+  const live = trackedCall(id)?.live;
+  if (live?.kind === 'outside' && live.answeredAt && live.phase !== 'connecting') openWrapUp(id, titleOf(live));
+  void leave(id, 'hung_up');
+}
+
+async function wish(id: string, control: 'muted' | 'held', on: boolean): Promise<void> {
+  const setWish = (value: boolean | undefined) => changeCall(id, { wished: { ...trackedCall(id)?.wished, [control]: value } });
+  const stillWished = () => isLive(id) && trackedCall(id)?.wished[control] === on;
+  setWish(on);
+  const taken = await deliver(id, { action: control === 'muted' ? 'mute' : 'hold', on }, stillWished);
+  // Mute is the app's own doing and stands whatever the server says: nobody is heard against their will.
+  const refusedHold = !taken && control === 'held';
+  if (stillWished() && (refusedHold || trackedCall(id)?.live[control] === on)) setWish(undefined);
+}
+
+export const setMuted = (id: string, on: boolean): void => void wish(id, 'muted', on);
+export const setHeld = (id: string, on: boolean): void => void wish(id, 'held', on);
+
+let digitsSent: Promise<unknown> = Promise.resolve();
+
+/** Digits wait for the ones before them, so that a repeat can't change their order. */
+export function sendDigits(id: string, digits: string): void {
+  digitsSent = digitsSent.then(() => isLive(id) && deliver(id, { action: 'dtmf', digits, key: newId() }));
+}
+
+export const transfer = (id: string, memberId: string, consult: boolean): Promise<boolean> =>
+  deliver(id, { action: 'transfer', memberId, consult });
+export const completeTransfer = (id: string): void => void deliver(id, { action: 'complete_transfer' });
+export const cancelTransfer = (id: string): void => void deliver(id, { action: 'cancel_transfer' });
