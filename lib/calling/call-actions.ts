@@ -1,32 +1,39 @@
 // What a member can do to a live call. Each shows at once, and is repeated until the server has it.
-import { isRefusal } from '@/lib/api/errors';
+import { ApiError, isPassing } from '@/lib/api/api-error';
 import type { MicrophoneProblem } from '@/lib/audio/capture-contract';
 import { openMicrophone, useMicrophone } from '@/lib/audio/microphone';
 import { openWrapUp } from '@/lib/call-log/wrap-up';
+import { clientId, request } from '@/lib/events/socket';
+import { flashError } from '@/lib/flash';
+import { after } from '@/lib/timers/after';
 import type { Sent } from '@/shared/api';
+import { newKey } from './key';
 import { changeCall, holdMicrophone, trackedCall } from './live-calls';
-import { clientId, newId, request, showFailure, statusOfError } from './server-line';
 import { useCalling } from './store';
 import { titleOf } from './wording';
 
 type Action = Sent<'POST /calls/:id/actions', 'body'>;
 
 const REPEAT_MS = 500;
+/** How often an action is repeated when the server is reached but fails. */
+const MAX_FAULTS = 3;
 const isLive = (id: string) => (trackedCall(id)?.live.phase ?? 'ended') !== 'ended';
 
 /** Gives whether the server took the action. A refusal is shown, unless the call is simply over. */
 async function deliver(id: string, body: Action, stillWanted = () => isLive(id)): Promise<boolean> {
+  let faults = 0;
   do {
     try {
       await request('POST /calls/:id/actions', { params: { id }, body });
       return true;
     } catch (error) {
-      if (isRefusal(error)) {
-        if (statusOfError(error) !== 404 && body.action !== 'acknowledge' && isLive(id)) showFailure(error);
+      if (!isPassing(error) || (error instanceof ApiError && error.status !== 0 && ++faults > MAX_FAULTS)) {
+        const over = !isLive(id) || (error instanceof ApiError && error.status === 404);
+        if (!over && body.action !== 'acknowledge') flashError(error);
         return false;
       }
     }
-    await new Promise((resume) => setTimeout(resume, REPEAT_MS));
+    await new Promise<void>((resume) => after(REPEAT_MS, resume));
   } while (stillWanted());
   return false;
 }
@@ -60,7 +67,7 @@ function claim(id: string, body: Action, stillOffered: () => boolean): void {
       if (!(await delivered)) changeCall(id, { claimed: false });
     },
     (problem) =>
-      useCalling.setState({ blocked: { problem, retry: () => claim(id, body, stillOffered), useOwnPhone: null } }),
+      useCalling.setState({ blocked: { problem, retry: () => claim(id, body, stillOffered), viaOwnPhone: null } }),
   );
 }
 
@@ -79,7 +86,10 @@ async function leave(id: string, left: 'declined' | 'hung_up'): Promise<void> {
   const action = left === 'declined' ? 'decline' : 'hangup';
   const delivered = deliver(id, { action }, () => isLive(id) && trackedCall(id)?.left === left);
   changeCall(id, { left, claimed: false });
-  await delivered;
+  // A call that the server would not end is shown again, so that it can't go on unseen.
+  if (!(await delivered) && left === 'hung_up' && trackedCall(id)?.left === left) {
+    after(REPEAT_MS, () => isLive(id) && changeCall(id, { left: null }));
+  }
 }
 
 export const decline = (id: string): void => void leave(id, 'declined');
@@ -107,7 +117,7 @@ let digitsSent: Promise<unknown> = Promise.resolve();
 
 /** Digits wait for the ones before them, so that a repeat can't change their order. */
 export function sendDigits(id: string, digits: string): void {
-  digitsSent = digitsSent.then(() => isLive(id) && deliver(id, { action: 'dtmf', digits, key: newId() }));
+  digitsSent = digitsSent.then(() => isLive(id) && deliver(id, { action: 'dtmf', digits, key: newKey() }));
 }
 
 export const transfer = (id: string, memberId: string, consult: boolean): Promise<boolean> =>

@@ -1,7 +1,8 @@
 // A media session opened while the member is still dialling, so that a call answered at once loses no words.
+import { ApiError } from '@/lib/api/api-error';
+import { request, useConnection } from '@/lib/events/socket';
 import { type CallLink, offerToCall, openCallLink } from './call-link';
 import { reconcile } from './live-calls';
-import { isConnected, request, statusOfError } from './server-line';
 import { useCalling } from './store';
 
 /** The server lets a draft lapse after two minutes. */
@@ -46,7 +47,7 @@ function openDraft(): Draft {
       return draft.sdp;
     } catch (error) {
       if (first) settle(null);
-      if (first || statusOfError(error) === 404) giveUp();
+      if (first || (error instanceof ApiError && error.status === 404)) giveUp();
       throw error;
     }
   }, reconcile);
@@ -56,7 +57,7 @@ function openDraft(): Draft {
 /** Call when the member starts to dial or nears a Call button. It is cheap to repeat. */
 export function prepareCall(): void {
   const { calls, placing } = useCalling.getState();
-  if (waiting || placing || calls.length > 0 || !isConnected()) return;
+  if (waiting || placing || calls.length > 0 || !useConnection.getState().connected) return;
   waiting = { ...openDraft(), lapse: setTimeout(discardDraft, USABLE_MS) };
 }
 

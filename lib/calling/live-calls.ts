@@ -1,11 +1,11 @@
 // Follows the server's views of the member's calls, and keeps links, the microphone and the store in step with them.
 import { capture } from '@/lib/audio/capture';
 import { closeMicrophone, openMicrophone, useMicrophone } from '@/lib/audio/microphone';
+import { clientId, serverNow, setFastPings } from '@/lib/events/socket';
+import { every } from '@/lib/timers/every';
 import type { LiveCall } from '@/shared/live-call';
 import { type CallLink, offerToCall, openCallLink } from './call-link';
-import { clientId, serverNow } from './server-line';
 import { type AppCall, useCalling } from './store';
-import { everyTick } from './ticker';
 import { follow, roleOf, type TrackedCall } from './tracked-call';
 
 /** Allows for a view that is a little late before a ring is given up locally. */
@@ -137,8 +137,9 @@ export function reconcile(): void {
   const calls = shownCalls();
   const roles = calls.map((call) => call.role);
   reconcileLinks(calls);
+  setFastPings(links.size > 0);
   if (roles.includes('ringing')) {
-    stopWatchingRings ??= everyTick(expireRings);
+    stopWatchingRings ??= every(500, expireRings);
   } else {
     stopWatchingRings?.();
     stopWatchingRings = null;

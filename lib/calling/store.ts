@@ -23,13 +23,15 @@ export interface Calling {
   /** The last call that ended with something to say and nothing to rate. */
   ended: LiveCall | null;
   /** A call that could not be made or taken for want of a microphone. */
-  blocked: { problem: MicrophoneProblem; retry(): void; useOwnPhone: (() => void) | null } | null;
+  blocked: { problem: MicrophoneProblem; retry(): void; viaOwnPhone: (() => void) | null } | null;
+  /** An emergency number that this app can't carry. */
+  emergency: string | null;
   /** Whether a phone shows the call itself, rather than the bar that leads back to it. */
   expanded: boolean;
   route: AudioRoute | null;
 }
 
-export const NO_CALLS: Calling = { calls: [], placing: null, ended: null, blocked: null, expanded: true, route: null };
+export const NO_CALLS: Calling = { calls: [], placing: null, ended: null, blocked: null, emergency: null, expanded: true, route: null };
 
 export const useCalling = create<Calling>(() => NO_CALLS);
 

@@ -1,4 +1,5 @@
 // The browser notification for a ringing call, the same whether a page or the service worker posts it.
+import { callTag } from '@/shared/push';
 
 export interface Ring {
   id: string;
@@ -6,12 +7,15 @@ export interface Ring {
   detail: string;
 }
 
-export type RingChoice = 'accept' | 'decline';
+export interface RingAnswer {
+  callId: string;
+  choice: 'accept' | 'decline';
+}
 
 /** What the service worker tells a page when a notification is pressed. */
-export type NoticeMessage = { type: 'ring-choice'; callId: string; choice: RingChoice } | { type: 'open'; path: string };
+export type NoticeMessage = ({ type: 'ring-answer' } & RingAnswer) | { type: 'open'; path: string };
 
-/** What a notification carries. `path` is under the app's base, as in `calls/<id>`. */
+/** What a notification carries. */
 export interface NoticeData {
   path: string;
   ringingCallId?: string;
@@ -19,16 +23,14 @@ export interface NoticeData {
 
 export const NOTICE_ICON = '/app/icons/icon-192.png';
 
-/** One tag for all that is said of a call, so that "Missed call" replaces its ring and several tabs post one. */
-export const tagOfCall = (callId: string): string => `call-${callId}`;
-
 export function showRing(registration: ServiceWorkerRegistration, { id, title, detail }: Ring): Promise<void> {
   const options = {
     body: detail,
-    tag: tagOfCall(id),
+    // Several tabs and the service worker may all post it; under one tag it shows once.
+    tag: callTag(id),
     icon: NOTICE_ICON,
     requireInteraction: true,
-    data: { path: 'calls', ringingCallId: id } satisfies NoticeData,
+    data: { path: '/app/calls', ringingCallId: id } satisfies NoticeData,
     actions: [
       { action: 'accept', title: 'Accept' },
       { action: 'decline', title: 'Decline' },
@@ -38,7 +40,7 @@ export function showRing(registration: ServiceWorkerRegistration, { id, title, d
 }
 
 export async function closeRing(registration: ServiceWorkerRegistration, callId: string): Promise<void> {
-  for (const shown of await registration.getNotifications({ tag: tagOfCall(callId) })) {
+  for (const shown of await registration.getNotifications({ tag: callTag(callId) })) {
     if ((shown.data as NoticeData).ringingCallId) shown.close();
   }
 }
