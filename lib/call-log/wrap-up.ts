@@ -22,11 +22,17 @@ export interface WrapUpDraft {
   key: string;
 }
 
+export interface OpenWrapUp {
+  callId: string;
+  title: string;
+  how: CallEnding | LegEnding | null;
+}
+
 interface WrapUps {
   drafts: Record<string, WrapUpDraft>;
   /** Calls that the member chose not to rate, and is not asked about again. */
   skipped: string[];
-  open: { callId: string; title: string; how: CallEnding | LegEnding | null } | null;
+  open: OpenWrapUp | null;
 }
 
 const NONE: WrapUps = { drafts: {}, skipped: [], open: null };
@@ -41,7 +47,7 @@ export const useWrapUps = create<WrapUps>()(
 
 onSignOut(() => useWrapUps.setState(NONE));
 
-export function openWrapUp(callId: string, title: string, how: CallEnding | LegEnding | null = null): void {
+export function openWrapUp(callId: string, title: string, how: OpenWrapUp['how'] = null): void {
   useWrapUps.setState({ open: { callId, title, how } });
 }
 

@@ -117,10 +117,11 @@ let digitsSent: Promise<unknown> = Promise.resolve();
 
 /** Digits wait for the ones before them, so that a repeat can't change their order. */
 export function sendDigits(id: string, digits: string): void {
+  useCalling.setState(({ keyed }) => ({ keyed: { callId: id, digits: (keyed?.callId === id ? keyed.digits : '') + digits } }));
   digitsSent = digitsSent.then(() => isLive(id) && deliver(id, { action: 'dtmf', digits, key: newKey() }));
 }
 
-export const transfer = (id: string, memberId: string, consult: boolean): Promise<boolean> =>
-  deliver(id, { action: 'transfer', memberId, consult });
+export const transfer = (id: string, memberId: string, consult: boolean): void =>
+  void deliver(id, { action: 'transfer', memberId, consult });
 export const completeTransfer = (id: string): void => void deliver(id, { action: 'complete_transfer' });
 export const cancelTransfer = (id: string): void => void deliver(id, { action: 'cancel_transfer' });

@@ -1,15 +1,17 @@
 // What happens when the server or the system has news of a call.
+import { api } from '@/lib/api/api';
 import { refresh } from '@/lib/api/query-client';
 import { capture } from '@/lib/audio/capture';
 import { useMicrophone } from '@/lib/audio/microphone';
 import { openWrapUp } from '@/lib/call-log/wrap-up';
-import { onEvent } from '@/lib/events/socket';
+import { onEvent, useConnection } from '@/lib/events/socket';
+import { flashError } from '@/lib/flash';
 import type { LiveCall } from '@/shared/live-call';
 import { accept, acknowledge, decline, hangUp, sendDigits, setHeld, setMuted } from './call-actions';
 import { holdGrant } from './call-link';
 import { discardDraft } from './draft';
 import { forgetCalls, reconcile, setAudioActive, takeView, trackedCall, trackedCalls } from './live-calls';
-import { NO_CALLS, useCalling } from './store';
+import { type AppCall, NO_CALLS, useCalling } from './store';
 import { systemCalls } from './system-calls';
 import { reportChanges } from './system-reports';
 import { isNewRing, type TrackedCall } from './tracked-call';
@@ -41,10 +43,7 @@ export function receiveView(live: LiveCall): void {
   const call = takeView(live);
   if (!call) return;
   // The acknowledgement leaves first: without it the server turns to the member's phone after three seconds.
-  if (isNewRing(live, before) && !call.left) {
-    acknowledge(live.id);
-    useCalling.setState({ ended: null, expanded: true });
-  }
+  if (isNewRing(live, before) && !call.left) acknowledge(live.id);
   if (live.phase === 'ended' && before?.phase !== 'ended') conclude(call);
   reconcile();
   const asked = askedEarly.get(live.id);
@@ -65,7 +64,14 @@ function receiveAll(views: LiveCall[]): void {
   askedEarly.clear();
 }
 
-/** Runs calling for the signed-in member until the returned function is called. Start it before the socket opens. */
+/** A call comes to the front when it rings or arrives here, and steps back when it goes on without this app. */
+function takeRole({ live, role }: AppCall): void {
+  if (role === 'here') discardDraft();
+  if (role !== 'elsewhere') useCalling.setState({ ended: null, expanded: true });
+  else if (!trackedCall(live.id)?.involved) useCalling.setState({ expanded: false });
+}
+
+/** Runs calling for the signed-in member until the returned function is called. */
 export function startCalling(): () => void {
   const stops = [
     onEvent('ready', ({ live, media }) => {
@@ -78,7 +84,9 @@ export function startCalling(): () => void {
     useCalling.subscribe(({ calls }, before) => {
       if (calls === before.calls) return;
       reportChanges(calls, before.calls);
-      if (calls.some((call) => call.role === 'here')) discardDraft();
+      for (const call of calls) {
+        if (call.role !== before.calls.find(({ live }) => live.id === call.live.id)?.role) takeRole(call);
+      }
     }),
     capture.watchDevices(),
     systemCalls.start({
@@ -91,6 +99,8 @@ export function startCalling(): () => void {
       routeChanged: (route) => useCalling.setState({ route }),
     }),
   ];
+  // The socket may have been ready before anything here was listening.
+  if (useConnection.getState().connected) api('GET /calls/live').then(({ items }) => items.forEach(receiveView), flashError);
   return () => {
     discardDraft();
     forgetCalls();

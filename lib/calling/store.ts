@@ -28,10 +28,12 @@ export interface Calling {
   emergency: string | null;
   /** Whether a phone shows the call itself, rather than the bar that leads back to it. */
   expanded: boolean;
+  /** The digits sent on the latest call in which any were. */
+  keyed: { callId: string; digits: string } | null;
   route: AudioRoute | null;
 }
 
-export const NO_CALLS: Calling = { calls: [], placing: null, ended: null, blocked: null, emergency: null, expanded: true, route: null };
+export const NO_CALLS: Calling = { calls: [], placing: null, ended: null, blocked: null, emergency: null, expanded: true, keyed: null, route: null };
 
 export const useCalling = create<Calling>(() => NO_CALLS);
 
@@ -40,6 +42,14 @@ export function foremost({ calls }: Calling): AppCall | undefined {
   return calls.find((call) => call.role === 'here') ?? calls.find((call) => call.role === 'ringing') ?? calls[0];
 }
 
+/** False for an audio test or a greeting, which have nobody to hold or hand over. */
+export const isConversation = ({ kind }: LiveCall): boolean => kind === 'outside' || kind === 'colleague';
+
+/** A phone menu may ask for digits before it answers. */
+export const takesDigits = ({ kind, phase, transfer }: LiveCall): boolean =>
+  kind === 'outside' && (phase === 'talking' || phase === 'dialling') && !transfer;
+
+export const dismissEmergency = (): void => useCalling.setState({ emergency: null });
 export const setExpanded = (expanded: boolean): void => useCalling.setState({ expanded });
 export const dismissEnded = (): void => useCalling.setState({ ended: null });
 export const dismissBlocked = (): void => useCalling.setState({ blocked: null });

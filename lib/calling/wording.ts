@@ -20,6 +20,8 @@ export function titleOf(live: LiveCall): string {
   }
 }
 
+export const hasName = (live: LiveCall): boolean => (live.kind === 'colleague' ? live.colleague : live.contact) !== null;
+
 export function subtitleOf(live: LiveCall): string | null {
   switch (live.kind) {
     case 'outside':
