@@ -6,7 +6,7 @@ import { ControlButton } from '@/components/call/round-button';
 import { Sheet } from '@/components/sheet';
 import { useMe } from '@/hooks/use-workspace';
 import { moveHere, moveToPhone, setHeld, setMuted } from '@/lib/calling/call-actions';
-import { type AppCall, isConversation, takesDigits, useCalling } from '@/lib/calling/store';
+import { type AppCall, isSettled, takesDigits, useCalling } from '@/lib/calling/store';
 import { systemCalls } from '@/lib/calling/system-calls';
 import { flashError } from '@/lib/flash';
 import { TransferSheet } from './transfer';
@@ -16,7 +16,7 @@ export function CallControls({ call, size, onKeypad }: { call: AppCall; size: nu
   const [sheet, setSheet] = useState<'transfer' | 'audio' | null>(null);
   const route = useCalling((calling) => calling.route);
   const { forwardPhone } = useMe();
-  const settled = live.phase === 'talking' && isConversation(live) && !live.transfer;
+  const settled = isSettled(live);
   const close = () => setSheet(null);
   if (live.phase === 'transferring') return null;
 

@@ -7,6 +7,7 @@ import { useWide } from '@/hooks/use-layout';
 import { AlwaysDark } from '@/hooks/use-theme';
 import { putWrapUpAway, useWrapUps } from '@/lib/call-log/wrap-up';
 import { startCalling } from '@/lib/calling/call-events';
+import { useDialer } from '@/lib/calling/dialer-store';
 import { watchShortcuts } from '@/lib/calling/shortcuts';
 import { dismissEnded, foremost, setExpanded, useCalling } from '@/lib/calling/store';
 import { holdModals, InCallLayer } from '@/lib/navigation/modals';
@@ -48,6 +49,7 @@ export function CallLayer({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const panel = usePanel(wide);
   const place = usePlace((now) => now.place);
+  const typed = useDialer((dialer) => dialer.typed);
   const ringing = useCalling((calling) => foremost(calling)?.role === 'ringing');
   const overlaid = !wide && panel !== null;
   const covered = overlaid && panel.live;
@@ -63,6 +65,9 @@ export function CallLayer({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!wide) leaveEnding();
   }, [place, wide]);
+  useEffect(() => {
+    if (!wide && typed !== '') leaveEnding();
+  }, [typed, wide]);
   useEffect(() => {
     if (!overlaid) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -5,7 +5,7 @@ import { useMe } from '@/hooks/use-workspace';
 import { useAudioDevices } from '@/lib/audio/device-store';
 import { openMicrophone, useMicrophone } from '@/lib/audio/microphone';
 import { moveToPhone } from '@/lib/calling/call-actions';
-import { type AppCall, isConversation } from '@/lib/calling/store';
+import { type AppCall, isSettled } from '@/lib/calling/store';
 import { systemCalls } from '@/lib/calling/system-calls';
 import { MICROPHONE_PROBLEMS, NOTICES } from '@/lib/calling/wording';
 import { serverNow } from '@/lib/events/socket';
@@ -37,7 +37,7 @@ function Notice({ type, at }: NonNullable<LiveCall['notice']>) {
 
 export function CallWarnings({ call: { live, role, health } }: { call: AppCall }) {
   const problem = useMicrophone((microphone) => microphone.problem);
-  const movable = useMe().forwardPhone !== null && live.phase === 'talking' && !live.movingTo && isConversation(live);
+  const movable = useMe().forwardPhone !== null && isSettled(live) && !live.movingTo;
   const here = role === 'here';
   return (
     <>

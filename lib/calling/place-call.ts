@@ -24,6 +24,10 @@ export const callerIdsOf = (numbers: PhoneNumber[], memberId: string | undefined
 const homeCountry = () => useSession.getState().session?.workspace?.defaultCountry ?? '';
 const me = () => useSession.getState().session?.member;
 
+/** The workspace's own emergency numbers count whichever country the dialer is set to. */
+export const emergencyIn = (typed: string, country: string): string | null =>
+  emergencyNumber(typed, country) ?? emergencyNumber(typed, homeCountry());
+
 async function myCallerIds(): Promise<PhoneNumber[]> {
   const numbers = await queryClient.ensureQueryData({ queryKey: ['GET /numbers', {}], queryFn: () => api('GET /numbers') });
   return callerIdsOf(numbers.items, me()?.id);
@@ -116,11 +120,13 @@ export interface CallRequest {
   country?: string;
   /** Shown until the server has named the other party. */
   name?: string | null;
+  /** The server has taken the call. */
+  onPlaced?: () => void;
 }
 
 export async function placeCall(call: CallRequest): Promise<void> {
   const country = call.country ?? homeCountry();
-  const emergency = emergencyNumber(call.remote, country) ?? emergencyNumber(call.remote, homeCountry());
+  const emergency = emergencyIn(call.remote, country);
   if (emergency) return callEmergency(emergency);
   const read = readNumber(call.remote, country);
   if ('problem' in read) return flashError(read.problem);
@@ -132,12 +138,16 @@ export async function placeCall(call: CallRequest): Promise<void> {
     if (!line) throw new ApiError(403, 'no_number', 'You have no number to call from. An Admin can assign you one.');
     const title = call.name ?? showNumber(read.e164);
     const body = { numberId: line.id, remote: read.e164 };
+    const placed = <Placed>(answer: Placed) => {
+      call.onPlaced?.();
+      return answer;
+    };
     if (call.leg !== 'phone') {
       const viaOwnPhone = me()?.forwardPhone ? () => void placeCall({ ...call, leg: 'phone' }) : null;
-      return await callInApp(title, (from) => request('POST /calls', { body: { ...body, ...from } }), viaOwnPhone);
+      return await callInApp(title, (from) => request('POST /calls', { body: { ...body, ...from } }).then(placed), viaOwnPhone);
     }
     // Over HTTP, since the socket repeats what goes unanswered and only a draft makes that harmless.
-    if (isFree()) await showPlacing(title, async () => (await api('POST /calls', { body: { ...body, leg: 'phone' } })).id);
+    if (isFree()) await showPlacing(title, async () => placed(await api('POST /calls', { body: { ...body, leg: 'phone' } })).id);
   } catch (error) {
     flashError(error, () => void placeCall(call));
   }

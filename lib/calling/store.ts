@@ -43,7 +43,10 @@ export function foremost({ calls }: Calling): AppCall | undefined {
 }
 
 /** False for an audio test or a greeting, which have nobody to hold or hand over. */
-export const isConversation = ({ kind }: LiveCall): boolean => kind === 'outside' || kind === 'colleague';
+const isConversation = ({ kind }: LiveCall): boolean => kind === 'outside' || kind === 'colleague';
+
+/** Whether the call can be held, handed over or moved just now. */
+export const isSettled = (live: LiveCall): boolean => live.phase === 'talking' && isConversation(live) && !live.transfer;
 
 /** A phone menu may ask for digits before it answers. */
 export const takesDigits = ({ kind, phase, transfer }: LiveCall): boolean =>

@@ -1,7 +1,7 @@
 // A browser's side of calls: the ringtone, the tab's title, and a notification with Accept and Decline.
 import { useAudioDevices } from '@/lib/audio/device-store';
 import { enableSound, startRingtone } from '@/lib/audio/ringtone';
-import { closeRing, type RingAnswer, showRing } from '@/lib/notifications/ring-notice';
+import { closeRing, type RingAnswer, showRing } from '@/lib/notifications/browser-notices';
 import { onWorkerMessage, withWorker } from '@/lib/notifications/worker-link';
 import { takeFromShelf } from '@/lib/notifications/worker-shelf';
 import type { SystemCall, SystemCalls } from './system-calls-contract';

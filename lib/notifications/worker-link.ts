@@ -1,5 +1,5 @@
 // A page's way to the service worker, which posts its notifications. An insecure origin has neither.
-import type { NoticeMessage } from './ring-notice';
+import type { NoticeMessage } from './browser-notices';
 
 /** iOS offers notifications only to a site that was added to the Home Screen. */
 export const canNotify = (): boolean => 'serviceWorker' in navigator && 'Notification' in window;

@@ -1,5 +1,5 @@
 // Values that pages and the service worker leave for each other, since a worker can't read a page's storage.
-import type { RingAnswer } from './ring-notice';
+import type { RingAnswer } from './browser-notices';
 
 interface Shelf {
   /** Lets the worker decline a call while no page is open. */

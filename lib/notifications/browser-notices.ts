@@ -1,5 +1,5 @@
-// The browser notification for a ringing call, the same whether a page or the service worker posts it.
-import { callTag } from '@/shared/push';
+// A browser's notifications, the same whether a page or the service worker posts them.
+import { callTag, type PushNotice } from '@/shared/push';
 
 export interface Ring {
   id: string;
@@ -21,7 +21,7 @@ export interface NoticeData {
   ringingCallId?: string;
 }
 
-export const NOTICE_ICON = '/app/icons/icon-192.png';
+const NOTICE_ICON = '/app/icons/icon-192.png';
 
 export function showRing(registration: ServiceWorkerRegistration, { id, title, detail }: Ring): Promise<void> {
   const options = {
@@ -43,4 +43,8 @@ export async function closeRing(registration: ServiceWorkerRegistration, callId:
   for (const shown of await registration.getNotifications({ tag: callTag(callId) })) {
     if ((shown.data as NoticeData).ringingCallId) shown.close();
   }
+}
+
+export function showNotice(registration: ServiceWorkerRegistration, { title, body, tag, path }: PushNotice) {
+  return registration.showNotification(title, { body, tag, icon: NOTICE_ICON, data: { path } satisfies NoticeData });
 }
