@@ -12,6 +12,11 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
   NotFound: screen(() => import('./navigation/not-found-screen'), 'NotFoundScreen'),
 
   // Calling
+  Dialer: screen(() => import('./dialer/dialer-screen'), 'DialerScreen'),
+  Calls: screen(() => import('./calls/calls-screen'), 'CallsScreen'),
+  CallDetail: screen(() => import('./calls/call-detail-screen'), 'CallDetailScreen'),
+  OwnPhone: screen(() => import('./own-phone/own-phone-screen'), 'OwnPhoneScreen'),
+  Audio: screen(() => import('./call/audio-screen'), 'AudioScreen'),
 
   // Contacts, numbers and the dashboard
 

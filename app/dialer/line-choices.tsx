@@ -1,6 +1,7 @@
 // The dialer's two choices: the country whose local form is typed, and the business number that the other party sees.
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { CountrySheet, Flag } from '@/components/country-picker';
 import { Icon } from '@/components/icon';
 import { PickerSheet } from '@/components/picker';
 import { Press } from '@/components/press';
@@ -10,7 +11,7 @@ import { useMe, useNumbers, useWorkspace } from '@/hooks/use-workspace';
 import { useDialer } from '@/lib/calling/dialer-store';
 import { callerIdsOf } from '@/lib/calling/place-call';
 import { navigate } from '@/lib/navigation/navigate';
-import { ALL_COUNTRIES, callingCode, countryName, flagOf, searchCountries } from '@/shared/countries';
+import { ALL_COUNTRIES, callingCode, countryName, flagOf } from '@/shared/countries';
 import { countryOf, mostLocalNumber, readNumber, showNumber } from '@/shared/phone';
 
 interface ChoiceProps {
@@ -59,18 +60,9 @@ function useDestination(): { e164: string | null; country: string } {
   return { e164, country: (e164 && countryOf(e164)) ?? country ?? defaultCountry };
 }
 
-const flag = (country: string) => <Text size={22}>{flagOf(country)}</Text>;
-
 export function CountryChoice() {
   const [open, setOpen] = useState(false);
   const { country } = useDestination();
-  const options = (open ? searchCountries(ALL_COUNTRIES) : []).map((code) => ({
-    value: code,
-    label: countryName(code),
-    detail: callingCode(code),
-    keywords: code,
-    left: flag(code),
-  }));
   return (
     <Choice
       label="Country"
@@ -79,10 +71,10 @@ export function CountryChoice() {
       open={open}
       onPress={() => setOpen(true)}
     >
-      <PickerSheet
+      <CountrySheet
         open
         title="Country"
-        options={options}
+        countries={ALL_COUNTRIES}
         value={country}
         onChange={(chosen) => useDialer.setState({ country: chosen, problem: null })}
         onClose={() => setOpen(false)}
@@ -106,7 +98,7 @@ export function CallerIdChoice() {
       value: number.id,
       label: showNumber(number.e164),
       detail: number.label || countryName(number.country),
-      left: flag(number.country),
+      left: <Flag country={number.country} />,
     })),
   ];
   return (

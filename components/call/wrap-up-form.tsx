@@ -34,11 +34,13 @@ interface WrapUpFormProps extends DraftProps {
   /** What the call already has. Null leaves only the note, for a call that this member can't rate. */
   saved: Pick<Call, 'rating' | 'disposition'> | null;
   centred?: boolean;
+  onSaved?: () => void;
 }
 
-export function WrapUpForm({ callId, title, saved, centred }: WrapUpFormProps) {
+export function WrapUpForm({ callId, title, saved, centred, onSaved }: WrapUpFormProps) {
   const draft = useWrapUps(({ drafts }) => drafts[callId]);
-  const save = useMutation({ mutationFn: () => saveWrapUp(callId), onSuccess: () => flash('Saved') });
+  const save = useMutation({
+ mutationFn: () => saveWrapUp(callId), onSuccess() { flash('Saved'); onSaved?.(); } });
   return (
     <View style={styles.form}>
       {saved && (

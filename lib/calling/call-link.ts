@@ -4,7 +4,7 @@ import { clientId, probe, request, serverNow } from '@/lib/events/socket';
 import { after, type Cancel } from '@/lib/timers/after';
 import { every } from '@/lib/timers/every';
 import type { MediaGrant } from '@/shared/live-call';
-import { type LinkHealth, type MediaLink, openMediaLink } from './media-link';
+import { type LinkHealth, type MediaLink, NEW_LINK, openMediaLink } from './media-link';
 import { createMediaSession } from './media-session';
 import { newKey } from './key';
 
@@ -52,7 +52,7 @@ export interface CallLink extends MediaLink {
 }
 
 export function openCallLink(send: (offer: Offer) => Promise<string>, onChange: () => void): CallLink {
-  let health: LinkHealth = { audio: 'connecting', poorNetwork: false, silentMicrophone: false };
+  let health = NEW_LINK;
   const link = openMediaLink({
     codec: Date.now() < weakNetworkUntil ? 'opus' : 'g711',
     createSession: createMediaSession,

@@ -16,6 +16,7 @@ export interface Quality {
   lossy: boolean;
   poor: boolean;
   silentMicrophone: boolean;
+  heardMicrophone: boolean;
 }
 
 /** Gives a judge for one session. `speaking` is whether an unmuted microphone is attached. */
@@ -49,6 +50,7 @@ export function createQualityJudge(): (reading: SessionReading, speaking: boolea
       lossy: loss >= LOSSY,
       poor: loss >= POOR,
       silentMicrophone: isSilent(speaking ? reading.spokenEnergy : null, now),
+      heardMicrophone: heard,
     };
   };
 }

@@ -20,7 +20,10 @@ export interface LinkHealth {
   audio: 'connecting' | 'flowing' | 'lost';
   poorNetwork: boolean;
   silentMicrophone: boolean;
+  heardMicrophone: boolean;
 }
+
+export const NEW_LINK: LinkHealth = { audio: 'connecting', poorNetwork: false, silentMicrophone: false, heardMicrophone: false };
 
 export interface LinkOptions {
   codec: Codec;
@@ -65,7 +68,7 @@ export function openMediaLink(options: LinkOptions): MediaLink {
   let audible = false;
   let retries = 0;
   let retryAt = options.now() + FIRST_SESSION_MS;
-  let health: LinkHealth = { audio: 'connecting', poorNetwork: false, silentMicrophone: false };
+  let health = NEW_LINK;
   let reading = false;
   let closed = false;
 
@@ -120,9 +123,9 @@ export function openMediaLink(options: LinkOptions): MediaLink {
     winner.received = latest.received;
     retries = 0;
     retryAt = now + SILENCE_MS;
-    const quality = winner.judge(latest, microphone?.enabled ?? false, now);
-    report({ audio: 'flowing', poorNetwork: quality.poor, silentMicrophone: quality.silentMicrophone });
-    if (quality.lossy || latest.cellular) strengthen();
+    const { lossy, poor, ...speech } = winner.judge(latest, microphone?.enabled ?? false, now);
+    report({ audio: 'flowing', poorNetwork: poor, ...speech });
+    if (lossy || latest.cellular) strengthen();
   }
 
   function retry(now: number) {

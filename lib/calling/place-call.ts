@@ -2,13 +2,14 @@
 import { api } from '@/lib/api/api';
 import { ApiError } from '@/lib/api/api-error';
 import { queryClient } from '@/lib/api/query-client';
+import { colleagueOf } from '@/lib/call-log/call-wording';
 import { putWrapUpAway } from '@/lib/call-log/wrap-up';
 import { clientId, request, useConnection } from '@/lib/events/socket';
 import { flashError } from '@/lib/flash';
 import { useSession } from '@/lib/session/store';
 import type { Reply } from '@/shared/api';
-import type { LegKind, PhoneNumber } from '@/shared/model';
-import { emergencyNumber, mostLocalNumber, readNumber, showNumber } from '@/shared/phone';
+import type { Call, LegKind, PhoneNumber } from '@/shared/model';
+import { emergencyNumber, isE164, mostLocalNumber, readNumber, showNumber } from '@/shared/phone';
 import { hangUp, withMicrophone } from './call-actions';
 import { receiveView } from './call-events';
 import { takeDraft } from './draft';
@@ -155,6 +156,17 @@ export async function placeCall(call: CallRequest): Promise<void> {
 
 export const callColleague = (memberId: string, name = 'Colleague'): Promise<void> =>
   callInApp(name, (from) => request('POST /calls/colleague', { body: { ...from, memberId } }));
+
+/** A withheld number or a short code can't be called, nor can a call that other colleagues had between them. */
+export const canCallBack = ({ remote, memberId, colleagueId, endedAt }: Call, meId: string): boolean =>
+  endedAt !== null && (colleagueId ? [memberId, colleagueId].includes(meId) : isE164(remote ?? ''));
+
+/** From the business number that the call was on, if that is still one of the member's. */
+export function callBack(call: Call, meId: string, name = call.contactName ?? undefined): void {
+  const colleagueId = colleagueOf(call, meId);
+  if (colleagueId) void callColleague(colleagueId, name);
+  else if (call.remote) void placeCall({ remote: call.remote, numberId: call.numberId, name });
+}
 
 export const recordGreeting = (numberId: string): Promise<void> =>
   callInApp('Voicemail greeting', (from) => request('POST /calls/greeting', { body: { ...from, numberId } }));
