@@ -28,6 +28,6 @@ export async function bundleServer(): Promise<void> {
     outdir: 'dist/sandbox',
     bundle: true,
     format: 'esm',
-    loader: { '.html': 'copy' },
+    loader: { '.html': 'copy', '.ttf': 'file' },
   });
 }

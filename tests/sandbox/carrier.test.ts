@@ -102,7 +102,10 @@ test('a switch refuses purchases', async () => {
 
 test('with a real trunk there is no sandbox, and outside phones serve as the carrier', async () => {
   const carrier = await startTestCarrier();
-  const real = await startTestServer({ env: carrier.env, supply: { ...server.sandbox!.supply, provision: async (e164) => e164 } });
+  const real = await startTestServer({
+    env: carrier.env,
+    supply: { ...server.sandbox!.supply, provision: async (e164) => e164 },
+  });
   onTestFinished(() => real.close().then(carrier.close));
   expect((await real.api.send('GET', '/sandbox')).status).toBe(404);
   const { number, app } = await business(TONES.agent, real);

@@ -46,7 +46,8 @@ export class TestApp extends Ear {
   /** Waits until the current call's newest view has this phase, or passes this check. */
   async reaches(wanted: LivePhase | ((live: LiveCall) => unknown), timeoutMs?: number) {
     const passes = typeof wanted === 'string' ? (live: LiveCall) => live.phase === wanted : wanted;
-    const story = () => `[${this.views.map(({ phase }) => phase)}] ${JSON.stringify(this.live?.outcome)} ${this.failures}`;
+    const story = () =>
+      `[${this.views.map(({ phase }) => phase)}] ${JSON.stringify(this.live?.outcome)} ${this.failures}`;
     return until(
       () => this.live && passes(this.live) && this.live,
       () => `The app should reach ${wanted}, and went through ${story()}`,

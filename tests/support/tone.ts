@@ -70,7 +70,8 @@ function hasPiece(samples: Int16Array, piece: Int16Array) {
   return false;
 }
 
-export const promptSamples = (prompt: Prompt) => decodeG711(readFileSync(packageFile(`assets/prompts/${prompt}.ulaw`)), 'PCMU');
+export const promptSamples = (prompt: Prompt) =>
+  decodeG711(readFileSync(packageFile(`assets/prompts/${prompt}.ulaw`)), 'PCMU');
 
 export function describeSound(samples: Int16Array) {
   if (samples.length === 0) return 'no packets';
