@@ -42,7 +42,12 @@ export function AudioScreen() {
       <Group title="This device">
         <NotificationSetup />
         {claimTelLinks && (
-          <SettingRow icon="link" title="Open phone links here" subtitle="Numbers on other sites will open in the dialer." onPress={claimTelLinks} />
+          <SettingRow
+            icon="link"
+            title="Open phone links here"
+            subtitle="Numbers on other sites will open in the dialer."
+            onPress={claimTelLinks}
+          />
         )}
       </Group>
       {wide && SHORTCUTS.length > 0 && (

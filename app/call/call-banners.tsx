@@ -10,7 +10,9 @@ export function CallBanners() {
   const { openSettings } = push;
   return (
     <>
-      {emergency && <Banner tone="danger" icon="warning" message={emergency} onDismiss={() => dismissNotice('emergency')} />}
+      {emergency && (
+        <Banner tone="danger" icon="warning" message={emergency} onDismiss={() => dismissNotice('emergency')} />
+      )}
       {missed && (
         <Banner
           tone="danger"
@@ -30,7 +32,9 @@ export function CallBanners() {
         <Banner
           icon="notifications-off"
           message="Notifications are blocked, so incoming calls may be missed."
-          action={openSettings ? { label: 'Settings', onPress: () => void openSettings().catch(flashError) } : undefined}
+          action={
+            openSettings ? { label: 'Settings', onPress: () => void openSettings().catch(flashError) } : undefined
+          }
           onDismiss={() => useNotices.setState({ warningDismissed: true })}
         />
       )}

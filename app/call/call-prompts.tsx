@@ -33,15 +33,21 @@ export function CallPrompts() {
   return (
     <Sheet open title={MICROPHONE_PROBLEMS[problem].title} onClose={dismissBlocked}>
       <Text color="muted">{MICROPHONE_PROBLEMS[problem].advice}</Text>
-      {problem === 'denied' && openSettings && <Button label="Open settings" onPress={() => void openSettings().catch(flashError)} />}
+      {problem === 'denied' && openSettings && (
+        <Button label="Open settings" onPress={() => void openSettings().catch(flashError)} />
+      )}
       {problem !== 'insecure' && <Button label="Try again" variant="tinted" onPress={instead(retry)} />}
       {viaOwnPhone ? (
         <Button label="Call using my phone" icon="smartphone" tone="success" onPress={instead(viaOwnPhone)} />
       ) : (
-        <Button label="Use my own phone instead" variant="plain" onPress={instead(() => {
-          setExpanded(false);
-          navigate('OwnPhone');
-        })} />
+        <Button
+          label="Use my own phone instead"
+          variant="plain"
+          onPress={instead(() => {
+            setExpanded(false);
+            navigate('OwnPhone');
+          })}
+        />
       )}
     </Sheet>
   );

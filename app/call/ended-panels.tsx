@@ -64,7 +64,13 @@ export function WrapUpPanel({ callId, title, how }: OpenWrapUp) {
       <WrapUpForm centred callId={callId} title={title} saved={call ?? { rating: null, disposition: null }} />
       <View style={styles.afterwards}>
         {unknown && (
-          <Button small variant="plain" icon="person-add" label="Add to contacts" onPress={() => navigate('ContactNew', { phone: unknown })} />
+          <Button
+            small
+            variant="plain"
+            icon="person-add"
+            label="Add to contacts"
+            onPress={() => navigate('ContactNew', { phone: unknown })}
+          />
         )}
         <Button small variant="plain" tone="neutral" label="Skip" onPress={() => void skip()} />
       </View>

@@ -31,7 +31,11 @@ function Corners({ live }: { live: LiveCall }) {
   };
   return (
     <>
-      {wide ? <View /> : <IconButton icon="expand-more" label="Minimise" tone="neutral" onPress={() => setExpanded(false)} />}
+      {wide ? (
+        <View />
+      ) : (
+        <IconButton icon="expand-more" label="Minimise" tone="neutral" onPress={() => setExpanded(false)} />
+      )}
       {remote?.startsWith('+') && (
         <IconButton
           icon={contact ? 'person' : 'person-add'}

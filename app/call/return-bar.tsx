@@ -14,14 +14,21 @@ export function ReturnBar() {
   const call = useCalling(foremost);
   if (!call) return null;
   const { live, role } = call;
-  const state = role === 'ringing' ? whyRinging(live) : (statusOf(call).text ?? (role === 'elsewhere' && whereIs(live)));
+  const state =
+    role === 'ringing' ? whyRinging(live) : (statusOf(call).text ?? (role === 'elsewhere' && whereIs(live)));
   return (
-    <Press aria-label="Return to call" onPress={() => setExpanded(true)} style={[styles.bar, { backgroundColor: theme.success.fill }]}>
+    <Press
+      aria-label="Return to call"
+      onPress={() => setExpanded(true)}
+      style={[styles.bar, { backgroundColor: theme.success.fill }]}
+    >
       <Icon name={call.muted ? 'mic-off' : 'phone-in-talk'} size={18} color="onFill" />
       <Text size={14} weight={600} color="onFill" numberOfLines={1} style={styles.words}>
         {[titleOf(live), state].filter(Boolean).join(' · ')}
       </Text>
-      {live.answeredAt && role !== 'ringing' && <CallTimer since={live.answeredAt} size={14} weight={600} color="onFill" />}
+      {live.answeredAt && role !== 'ringing' && (
+        <CallTimer since={live.answeredAt} size={14} weight={600} color="onFill" />
+      )}
       <Icon name="chevron-right" color="onFill" />
     </Press>
   );

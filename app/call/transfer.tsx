@@ -43,7 +43,12 @@ export function TransferSheet({ callId, onClose }: { callId: string; onClose: ()
       <Loaded query={query}>
         {() =>
           found.length === 0 ? (
-            <Empty icon="group" tone="neutral" title="No colleague found" message="An Admin can invite people in Team." />
+            <Empty
+              icon="group"
+              tone="neutral"
+              title="No colleague found"
+              message="An Admin can invite people in Team."
+            />
           ) : (
             found.map((member) => (
               <MemberRow
@@ -82,7 +87,14 @@ export const Consultation = ({ callId, transfer: { to, answered } }: Consultatio
       </View>
     </View>
     <View style={styles.line}>
-      <Button small variant="outline" tone="neutral" label="Back to caller" onPress={() => cancelTransfer(callId)} style={styles.grows} />
+      <Button
+        small
+        variant="outline"
+        tone="neutral"
+        label="Back to caller"
+        onPress={() => cancelTransfer(callId)}
+        style={styles.grows}
+      />
       <Button small label="Hand over" onPress={() => completeTransfer(callId)} style={styles.grows} />
     </View>
   </Card>

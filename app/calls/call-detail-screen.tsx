@@ -35,7 +35,11 @@ function Summary({ call }: { call: CallDetail }) {
   return (
     <>
       <View style={styles.hero}>
-        <Avatar name={call.contactName ?? (call.colleagueId && party)} size={80} tone={mark.missed ? 'danger' : 'primary'} />
+        <Avatar
+          name={call.contactName ?? (call.colleagueId && party)}
+          size={80}
+          tone={mark.missed ? 'danger' : 'primary'}
+        />
         <Text variant="display" center selectable>
           {party}
         </Text>
@@ -52,13 +56,40 @@ function Summary({ call }: { call: CallDetail }) {
         </View>
       </View>
       <View style={styles.line}>
-        {returnable && <Button label="Call back" icon="call" tone="success" disabled={!online} onPress={() => callBack(call, me.id, party)} />}
-        {dialable && numberId && textable && (
-          <Button label="Message" icon="chat" variant="tinted" onPress={() => navigate('Thread', { numberId, remote: dialable })} />
+        {returnable && (
+          <Button
+            label="Call back"
+            icon="call"
+            tone="success"
+            disabled={!online}
+            onPress={() => callBack(call, me.id, party)}
+          />
         )}
-        {contactId && <Button label="Contact" icon="person" variant="tinted" tone="violet" onPress={() => navigate('ContactDetail', { id: contactId })} />}
+        {dialable && numberId && textable && (
+          <Button
+            label="Message"
+            icon="chat"
+            variant="tinted"
+            onPress={() => navigate('Thread', { numberId, remote: dialable })}
+          />
+        )}
+        {contactId && (
+          <Button
+            label="Contact"
+            icon="person"
+            variant="tinted"
+            tone="violet"
+            onPress={() => navigate('ContactDetail', { id: contactId })}
+          />
+        )}
         {!contactId && dialable && (
-          <Button label="Save contact" icon="person-add" variant="tinted" tone="violet" onPress={() => navigate('ContactNew', { phone: dialable })} />
+          <Button
+            label="Save contact"
+            icon="person-add"
+            variant="tinted"
+            tone="violet"
+            onPress={() => navigate('ContactNew', { phone: dialable })}
+          />
         )}
       </View>
       <CallAudio call={call} />
@@ -74,7 +105,11 @@ function Summary({ call }: { call: CallDetail }) {
           />
         )}
         {mark.missed && !call.colleagueId && (
-          <SettingRow icon="call-made" title="Returned by" value={call.returnedBy ? nameOf(call.returnedBy) : 'Nobody yet'} />
+          <SettingRow
+            icon="call-made"
+            title="Returned by"
+            value={call.returnedBy ? nameOf(call.returnedBy) : 'Nobody yet'}
+          />
         )}
       </Group>
       <CallNotes call={call} title={party} />

@@ -29,9 +29,17 @@ export function CallAudio({ call }: { call: CallDetail }) {
   return (
     <>
       {call.voicemailUrl && (
-        <Section title="Voicemail" footer={call.voicemailHeardBy ? `Heard by ${nameOf(call.voicemailHeardBy)}` : 'Not heard yet'}>
+        <Section
+          title="Voicemail"
+          footer={call.voicemailHeardBy ? `Heard by ${nameOf(call.voicemailHeardBy)}` : 'Not heard yet'}
+        >
           <Card>
-            <AudioPlayer label="Voicemail" getUri={linkTo('voicemail')} seconds={call.voicemailSec} onPlay={markHeard} />
+            <AudioPlayer
+              label="Voicemail"
+              getUri={linkTo('voicemail')}
+              seconds={call.voicemailSec}
+              onPlay={markHeard}
+            />
           </Card>
         </Section>
       )}
@@ -55,7 +63,10 @@ export function CallNotes({ call, title }: { call: CallDetail; title: string }) 
   const live = useCalling(({ calls }) => calls.some((other) => other.live.id === call.id));
   const editable = !wrappingUp && !live;
   return (
-    <Section title={call.answeredAt ? 'Rating and notes' : 'Notes'} footer={call.rateable ? 'A rating can be changed for 24 hours.' : undefined}>
+    <Section
+      title={call.answeredAt ? 'Rating and notes' : 'Notes'}
+      footer={call.rateable ? 'A rating can be changed for 24 hours.' : undefined}
+    >
       <Card style={styles.stack}>
         {(call.rating !== null || call.disposition !== null) && (
           <View style={styles.rating}>
@@ -71,9 +82,17 @@ export function CallNotes({ call, title }: { call: CallDetail; title: string }) 
             </Text>
           </View>
         ))}
-        {query.hasNextPage && <Button small variant="plain" label="Older notes" onPress={() => void query.fetchNextPage()} />}
-        {query.isError && <Button small variant="plain" label="Load the notes again" onPress={() => void query.refetch()} />}
-        {editable ? <CallEditor call={call} title={title} /> : <Text variant="detail">You are writing about this call in the call panel.</Text>}
+        {query.hasNextPage && (
+          <Button small variant="plain" label="Older notes" onPress={() => void query.fetchNextPage()} />
+        )}
+        {query.isError && (
+          <Button small variant="plain" label="Load the notes again" onPress={() => void query.refetch()} />
+        )}
+        {editable ? (
+          <CallEditor call={call} title={title} />
+        ) : (
+          <Text variant="detail">You are writing about this call in the call panel.</Text>
+        )}
       </Card>
     </Section>
   );
@@ -84,7 +103,14 @@ function CallEditor({ call, title }: { call: CallDetail; title: string }) {
   const [unfolded, setUnfolded] = useState(false);
   const drafted = useWrapUps(({ drafts }) => call.id in drafts);
   if (unfolded || drafted) {
-    return <WrapUpForm callId={call.id} title={title} saved={call.rateable ? call : null} onSaved={() => setUnfolded(false)} />;
+    return (
+      <WrapUpForm
+        callId={call.id}
+        title={title}
+        saved={call.rateable ? call : null}
+        onSaved={() => setUnfolded(false)}
+      />
+    );
   }
   const label = !call.rateable ? 'Add a note' : call.rating === null ? 'Rate & note' : 'Change rating or add a note';
   return <Button small variant="tinted" icon="edit" label={label} onPress={() => setUnfolded(true)} />;

@@ -27,10 +27,20 @@ type Filter = (typeof FILTERS)[number]['value'];
 
 const toDialer = { label: 'Open the dialer', onPress: () => navigate('Dialer') };
 const EMPTY: Record<Filter, EmptyProps> = {
-  all: { icon: 'history', title: 'No calls yet', message: 'Calls on your numbers will be listed here.', action: toDialer },
+  all: {
+    icon: 'history',
+    title: 'No calls yet',
+    message: 'Calls on your numbers will be listed here.',
+    action: toDialer,
+  },
   missed: { icon: 'check-circle', tone: 'success', title: 'No missed calls', message: 'Every caller got through.' },
   inbound: { icon: 'call-received', title: 'No inbound calls', message: 'Give your business number to your clients.' },
-  outbound: { icon: 'call-made', title: 'No outbound calls', message: 'Calls that you place will be listed here.', action: toDialer },
+  outbound: {
+    icon: 'call-made',
+    title: 'No outbound calls',
+    message: 'Calls that you place will be listed here.',
+    action: toDialer,
+  },
 };
 
 function LogRow({ call }: { call: Call }) {

@@ -56,7 +56,10 @@ function NumberField() {
       autoCorrect={false}
       maxLength={200}
       allowFontScaling={false}
-      style={[styles.number, { color: theme.text, fontSize: size, borderColor: focused ? theme.primary.line : 'transparent' }]}
+      style={[
+        styles.number,
+        { color: theme.text, fontSize: size, borderColor: focused ? theme.primary.line : 'transparent' },
+      ]}
     />
   );
 }
@@ -74,9 +77,20 @@ export function DialerScreen({ number }: ScreenProps<'Dialer'>) {
   useCallDraft(typed !== '');
   useEffect(() => void (number && typeNumber(number.replace(/^tel:/i, ''))), [number]);
 
-  const hint = emergency ? 'Emergency number' : online ? problem : 'You are offline, so only emergency numbers can be dialled.';
+  const hint = emergency
+    ? 'Emergency number'
+    : online
+      ? problem
+      : 'You are offline, so only emergency numbers can be dialled.';
   const viaPhone = me.forwardPhone && (
-    <Button small variant="tinted" icon="smartphone" label="Call using my phone" disabled={!online} onPress={() => void dial('phone')} />
+    <Button
+      small
+      variant="tinted"
+      icon="smartphone"
+      label="Call using my phone"
+      disabled={!online}
+      onPress={() => void dial('phone')}
+    />
   );
   return (
     <Screen title="Dialer" actions={viaPhone}>
@@ -101,7 +115,15 @@ export function DialerScreen({ number }: ScreenProps<'Dialer'>) {
           <KeyGrid size={keySize} onKey={pressDialKey} onPlus={() => pressDialKey('+')} />
           <View style={[styles.actions, { gap: keySize * 0.28 }]}>
             <View style={{ width: keySize }}>
-              {!beside && <IconButton icon="group" label="Colleagues" variant="tinted" size={48} onPress={() => setChoosing(true)} />}
+              {!beside && (
+                <IconButton
+                  icon="group"
+                  label="Colleagues"
+                  variant="tinted"
+                  size={48}
+                  onPress={() => setChoosing(true)}
+                />
+              )}
             </View>
             <View style={[styles.centred, { width: keySize }]}>
               <CallButton
@@ -115,7 +137,14 @@ export function DialerScreen({ number }: ScreenProps<'Dialer'>) {
             </View>
             <View style={{ width: keySize }}>
               {typed !== '' && (
-                <IconButton icon="backspace" label="Erase" tone="neutral" size={48} onPress={eraseDialKey} onLongPress={() => typeNumber('')} />
+                <IconButton
+                  icon="backspace"
+                  label="Erase"
+                  tone="neutral"
+                  size={48}
+                  onPress={eraseDialKey}
+                  onLongPress={() => typeNumber('')}
+                />
               )}
             </View>
           </View>
@@ -143,7 +172,15 @@ function PeopleColumn() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  pad: { flexGrow: 1, justifyContent: 'center', width: '100%', maxWidth: 400, alignSelf: 'center', padding: 16, gap: 12 },
+  pad: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    padding: 16,
+    gap: 12,
+  },
   choices: { flexDirection: 'row', gap: 8 },
   number: {
     height: 56,

@@ -93,7 +93,12 @@ export function CallerIdChoice() {
   const line = chosen ?? mostLocalNumber(lines, e164 ?? callingCode(country));
   const none = query.data ? 'No number assigned to you' : '…';
   const options = [
-    { value: null, label: 'Automatic', detail: 'Whichever of your numbers looks most local', left: <Icon name="public" size={24} /> },
+    {
+      value: null,
+      label: 'Automatic',
+      detail: 'Whichever of your numbers looks most local',
+      left: <Icon name="public" size={24} />,
+    },
     ...lines.map((number) => ({
       value: number.id,
       label: showNumber(number.e164),

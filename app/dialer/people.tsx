@@ -40,12 +40,32 @@ export function BestMatches() {
   const { contacts, colleagues } = useMatches(typed);
   if (typed === '') return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.line}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.line}
+    >
       {colleagues.map((member) => (
-        <Button key={member.id} small variant="tinted" tone="success" icon="headset" label={member.name} onPress={() => ring(member)} />
+        <Button
+          key={member.id}
+          small
+          variant="tinted"
+          tone="success"
+          icon="headset"
+          label={member.name}
+          onPress={() => ring(member)}
+        />
       ))}
       {contacts.map(({ key, name, phone }) => (
-        <Button key={key} small variant="tinted" icon="person" label={`${name} · ${showNumber(phone)}`} onPress={() => typeNumber(showNumber(phone))} />
+        <Button
+          key={key}
+          small
+          variant="tinted"
+          icon="person"
+          label={`${name} · ${showNumber(phone)}`}
+          onPress={() => typeNumber(showNumber(phone))}
+        />
       ))}
     </ScrollView>
   );
@@ -57,12 +77,25 @@ const Caption = ({ children }: { children: string }) => (
   </Text>
 );
 
-export function PeopleList({ search, captioned, onChosen }: { search: string; captioned?: boolean; onChosen?: () => void }) {
+export function PeopleList({
+  search,
+  captioned,
+  onChosen,
+}: {
+  search: string;
+  captioned?: boolean;
+  onChosen?: () => void;
+}) {
   const online = useOnline();
   const { contacts, colleagues } = useMatches(search);
   if (contacts.length + colleagues.length === 0) {
     return search === '' ? (
-      <Empty icon="group" tone="neutral" title="No colleagues yet" message="People who join your team can be rung from here, at no cost." />
+      <Empty
+        icon="group"
+        tone="neutral"
+        title="No colleagues yet"
+        message="People who join your team can be rung from here, at no cost."
+      />
     ) : (
       <Empty icon="search" tone="neutral" title="Nobody matches" message="Any full number can still be dialled." />
     );
@@ -71,7 +104,13 @@ export function PeopleList({ search, captioned, onChosen }: { search: string; ca
     <>
       {contacts.length > 0 && <Caption>Matching contacts</Caption>}
       {contacts.map(({ key, name, phone }) => (
-        <Row key={key} title={name} subtitle={showNumber(phone)} left={<Avatar name={name} size={40} />} onPress={() => typeNumber(showNumber(phone))} />
+        <Row
+          key={key}
+          title={name}
+          subtitle={showNumber(phone)}
+          left={<Avatar name={name} size={40} />}
+          onPress={() => typeNumber(showNumber(phone))}
+        />
       ))}
       {captioned && colleagues.length > 0 && <Caption>Colleagues</Caption>}
       {colleagues.map((member) => (

@@ -22,7 +22,11 @@ import { CallingOut, KeyCodes, RingMe } from './own-phone-sections';
 const MODES: { mode: ForwardMode | null; title: string; subtitle: string }[] = [
   { mode: null, title: 'As each number is set', subtitle: 'Follow the forwarding in Number settings.' },
   { mode: 'app', title: 'App only', subtitle: 'New calls never ring the phone.' },
-  { mode: 'app_then_phone', title: 'App, then phone', subtitle: 'The phone rings after 20 seconds, or sooner if the app is offline.' },
+  {
+    mode: 'app_then_phone',
+    title: 'App, then phone',
+    subtitle: 'The phone rings after 20 seconds, or sooner if the app is offline.',
+  },
   { mode: 'phone', title: 'Phone only', subtitle: 'Calls go straight to the phone.' },
 ];
 
@@ -40,16 +44,31 @@ function ThePhone({ member, own }: { member: Member; own: boolean }) {
     return (
       <Section title="Phone">
         <Card style={styles.stack}>
-          <Text color="muted">Take business calls on any phone, with no app and no internet. Callers never see its number.</Text>
+          <Text color="muted">
+            Take business calls on any phone, with no app and no internet. Callers never see its number.
+          </Text>
           <PhoneVerification memberId={member.id} />
-          {changing && <Button small variant="plain" tone="neutral" label="Keep the present phone" onPress={() => setChanging(false)} />}
+          {changing && (
+            <Button
+              small
+              variant="plain"
+              tone="neutral"
+              label="Keep the present phone"
+              onPress={() => setChanging(false)}
+            />
+          )}
         </Card>
       </Section>
     );
   }
   return (
     <Group title="Phone">
-      <SettingRow icon="smartphone" tone="success" title={showNumber(member.forwardPhone)} right={<Tag dot label="Verified" tone="success" />} />
+      <SettingRow
+        icon="smartphone"
+        tone="success"
+        title={showNumber(member.forwardPhone)}
+        right={<Tag dot label="Verified" tone="success" />}
+      />
       <SettingRow icon="edit" title="Change phone" onPress={() => setChanging(true)} />
       <SettingRow icon="delete" tone="danger" title="Remove phone" chevron={false} onPress={() => void remove()} />
     </Group>
@@ -63,18 +82,41 @@ function Forwarding({ member, own }: { member: Member; own: boolean }) {
     own ? changeOwn.mutate({ body }) : changeOther.mutate({ params: { id: member.id }, body });
   return (
     <>
-      <Group title="When it rings" footer="Whichever you choose, the phone also rings to rescue a call that loses its connection.">
+      <Group
+        title="When it rings"
+        footer="Whichever you choose, the phone also rings to rescue a call that loses its connection."
+      >
         {MODES.map(({ mode, ...words }) => {
           const chosen = mode === member.forwardMode;
-          const mark = <Icon name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'} size={22} color={chosen ? 'primary' : 'muted'} />;
-          return <Row key={words.title} {...words} lines={3} role="radio" aria-checked={chosen} left={mark} onPress={() => change({ forwardMode: mode })} />;
+          const mark = (
+            <Icon
+              name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
+              size={22}
+              color={chosen ? 'primary' : 'muted'}
+            />
+          );
+          return (
+            <Row
+              key={words.title}
+              {...words}
+              lines={3}
+              role="radio"
+              aria-checked={chosen}
+              left={mark}
+              onPress={() => change({ forwardMode: mode })}
+            />
+          );
         })}
       </Group>
       <Group>
         <SwitchRow
           icon="dialpad"
           title="Press 1 to take a call"
-          subtitle={member.confirmByKey ? 'Keeps the phone’s own voicemail from answering.' : 'Off: the phone’s own voicemail may take business calls.'}
+          subtitle={
+            member.confirmByKey
+              ? 'Keeps the phone’s own voicemail from answering.'
+              : 'Off: the phone’s own voicemail may take business calls.'
+          }
           value={member.confirmByKey}
           onChange={(confirmByKey) => change({ confirmByKey })}
         />
@@ -98,10 +140,21 @@ export function OwnPhoneScreen({ memberId }: ScreenProps<'OwnPhone'>) {
   const { query, members } = useMembers();
   const own = !memberId || memberId === me.id;
   const other = me.role === 'admin' ? members.find(({ id }) => id === memberId) : undefined;
-  const refusal = <Empty icon="lock" tone="neutral" title="Not available" message="An Admin can set up the phone of a present member." />;
+  const refusal = (
+    <Empty
+      icon="lock"
+      tone="neutral"
+      title="Not available"
+      message="An Admin can set up the phone of a present member."
+    />
+  );
   return (
     <Screen scroll title="Own phone" subtitle={own ? undefined : other?.name}>
-      {own ? <Settings own member={me} /> : <Loaded query={query}>{() => (other ? <Settings own={false} member={other} /> : refusal)}</Loaded>}
+      {own ? (
+        <Settings own member={me} />
+      ) : (
+        <Loaded query={query}>{() => (other ? <Settings own={false} member={other} /> : refusal)}</Loaded>
+      )}
     </Screen>
   );
 }

@@ -16,9 +16,15 @@ import { DEVICE_VERDICTS, PHONE_VERDICTS, useReachChecks, type Verdict } from '@
 import type { Member } from '@/shared/model';
 import { showNumber } from '@/shared/phone';
 
-const VerdictRow = ({ icon, title, verdict: { advice, ...tag } }: { icon: IconName; title: string; verdict: Verdict }) => (
-  <SettingRow icon={icon} tone={tag.tone} title={title} subtitle={advice} right={<Tag {...tag} />} />
-);
+const VerdictRow = ({
+  icon,
+  title,
+  verdict: { advice, ...tag },
+}: {
+  icon: IconName;
+  title: string;
+  verdict: Verdict;
+}) => <SettingRow icon={icon} tone={tag.tone} title={title} subtitle={advice} right={<Tag {...tag} />} />;
 
 export function RingMe() {
   const test = useChange('POST /me/ring-test');
@@ -32,7 +38,13 @@ export function RingMe() {
         disabled={test.isPending || check?.finished === false}
         onPress={() => test.mutate({})}
       />
-      {check?.phone && <VerdictRow icon="smartphone" title={showNumber(check.phone.e164)} verdict={PHONE_VERDICTS[check.phone.result]} />}
+      {check?.phone && (
+        <VerdictRow
+          icon="smartphone"
+          title={showNumber(check.phone.e164)}
+          verdict={PHONE_VERDICTS[check.phone.result]}
+        />
+      )}
       {check?.devices.map(({ id, name, result }) => (
         <VerdictRow key={id} icon="devices" title={name} verdict={DEVICE_VERDICTS[result]} />
       ))}
@@ -104,7 +116,15 @@ const KEY_CODES: [keys: string, does: string][] = [
 export const KeyCodes = () => (
   <Group title="Keys during a call on the phone" footer="Every other key goes through to the other party.">
     {KEY_CODES.map(([keys, does]) => (
-      <Row key={keys} title={does} right={<Text size={17} weight={600} color="primary">{keys}</Text>} />
+      <Row
+        key={keys}
+        title={does}
+        right={
+          <Text size={17} weight={600} color="primary">
+            {keys}
+          </Text>
+        }
+      />
     ))}
   </Group>
 );

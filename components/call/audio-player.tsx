@@ -29,7 +29,8 @@ export function AudioPlayer({ label, getUri, seconds, onPlay }: AudioPlayerProps
 
   const seek = (positionMs: number) => player.seek(Math.round(Math.max(0, Math.min(lengthMs, positionMs))));
   const step = (direction: number) => seek(player.positionMs + direction * STEP_MS);
-  const drag = ({ nativeEvent }: GestureResponderEvent) => seek(((nativeEvent.pageX - trackLeft.current) / width) * lengthMs);
+  const drag = ({ nativeEvent }: GestureResponderEvent) =>
+    seek(((nativeEvent.pageX - trackLeft.current) / width) * lengthMs);
   // A browser's prop, which the phones' types don't list and the phones ignore.
   const keyboard = { onKeyDown: ({ key }: { key: string }) => KEY_STEPS[key] && step(KEY_STEPS[key]) };
 
@@ -77,7 +78,13 @@ export function AudioPlayer({ label, getUri, seconds, onPlay }: AudioPlayerProps
           {clockOf(player.positionMs / 1000)}
           {lengthMs > 0 && ` / ${clockOf(Math.round(lengthMs / 1000))}`}
         </Text>
-        <Button small variant="tinted" label={`${player.rate}×`} aria-label={`Speed ${player.rate}×`} onPress={player.changeRate} />
+        <Button
+          small
+          variant="tinted"
+          label={`${player.rate}×`}
+          aria-label={`Speed ${player.rate}×`}
+          onPress={player.changeRate}
+        />
       </View>
       {player.failed && (
         <Text role="alert" variant="detail" color="danger">

@@ -38,7 +38,9 @@ export function CallRow({ call, timeOnly, ...row }: CallRowProps) {
       title={party}
       titleColor={owed ? 'danger' : 'text'}
       badge={call.voicemailUrl && !call.voicemailHeardBy ? <Tag label="New" tone="primary" /> : undefined}
-      left={<Avatar name={call.remote === null && !call.colleagueId ? null : party} tone={owed ? 'danger' : 'primary'} />}
+      left={
+        <Avatar name={call.remote === null && !call.colleagueId ? null : party} tone={owed ? 'danger' : 'primary'} />
+      }
       subtitle={
         <View style={styles.line}>
           <Icon name={mark.icon} size={14} color={mark.tone} />

@@ -26,7 +26,11 @@ export function DeviceChoices() {
     <>
       <DeviceChoice kind="microphone" label="Microphone" />
       <DeviceChoice kind="speaker" label="Speaker" />
-      {none && <Text color="muted">The system’s own choice is used. A browser lists the others once the microphone is allowed.</Text>}
+      {none && (
+        <Text color="muted">
+          The system’s own choice is used. A browser lists the others once the microphone is allowed.
+        </Text>
+      )}
     </>
   );
 }

@@ -39,7 +39,14 @@ export function KeyGrid({ size, onKey, onPlus }: KeyGridProps) {
                 {key}
               </Text>
               {size >= 60 && /\d/.test(key) && (
-                <Text size={11} weight={600} color="muted" allowFontScaling={false} selectable={false} style={styles.letters}>
+                <Text
+                  size={11}
+                  weight={600}
+                  color="muted"
+                  allowFontScaling={false}
+                  selectable={false}
+                  style={styles.letters}
+                >
                   {key === '0' && !onPlus ? '' : LETTERS[Number(key)]}
                 </Text>
               )}

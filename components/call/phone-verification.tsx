@@ -22,7 +22,8 @@ export function PhoneVerification({ memberId }: { memberId?: string }) {
   const verification = id ? other : own;
   const started = verification.data;
   const result = useReachChecks((checks) => (started ? (checks[started.checkId]?.phone?.result ?? 'ringing') : null));
-  const start = () => (id ? other.mutate({ params: { id }, body: { forwardPhone } }) : own.mutate({ body: { forwardPhone } }));
+  const start = () =>
+    id ? other.mutate({ params: { id }, body: { forwardPhone } }) : own.mutate({ body: { forwardPhone } });
 
   if (started && result === 'ringing') {
     return (
@@ -34,7 +35,15 @@ export function PhoneVerification({ memberId }: { memberId?: string }) {
         <Text color="muted" center>
           Answer, and key in this code on the phone:
         </Text>
-        <Text size={36} weight={600} color="primary" center tabular selectable style={[styles.code, { backgroundColor: primary.tint }]}>
+        <Text
+          size={36}
+          weight={600}
+          color="primary"
+          center
+          tabular
+          selectable
+          style={[styles.code, { backgroundColor: primary.tint }]}
+        >
           {started.code}
         </Text>
         <Button small variant="plain" label="Use another number" onPress={verification.reset} />

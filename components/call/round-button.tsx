@@ -37,7 +37,12 @@ export function ControlButton({ icon, label, on, size = 80, ...press }: RoundPro
   const theme = useTheme();
   const ground = { backgroundColor: on ? theme[on].line : theme.wash };
   return (
-    <Press aria-label={label} feedback="medium" {...press} style={[styles.centred, styles.control, circle(size), ground]}>
+    <Press
+      aria-label={label}
+      feedback="medium"
+      {...press}
+      style={[styles.centred, styles.control, circle(size), ground]}
+    >
       <Icon name={icon} size={24} color={on || 'text'} />
       <Text size={11} weight={500} maxFontSizeMultiplier={1.3} numberOfLines={1} selectable={false}>
         {label}

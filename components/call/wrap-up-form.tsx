@@ -40,7 +40,12 @@ interface WrapUpFormProps extends DraftProps {
 export function WrapUpForm({ callId, title, saved, centred, onSaved }: WrapUpFormProps) {
   const draft = useWrapUps(({ drafts }) => drafts[callId]);
   const save = useMutation({
- mutationFn: () => saveWrapUp(callId), onSuccess() { flash('Saved'); onSaved?.(); } });
+    mutationFn: () => saveWrapUp(callId),
+    onSuccess() {
+      flash('Saved');
+      onSaved?.();
+    },
+  });
   return (
     <View style={styles.form}>
       {saved && (

@@ -34,9 +34,13 @@ function findingsOf({ calls, blocked, ended }: Calling): AudioFindings {
   if (health.audio !== 'flowing') return { permission };
   return {
     permission,
-    network: health.poorNetwork ? bad('Packets are being lost. Try a cable, or move nearer the router.') : good('Audio reaches the server and comes back.'),
+    network: health.poorNetwork
+      ? bad('Packets are being lost. Try a cable, or move nearer the router.')
+      : good('Audio reaches the server and comes back.'),
     ...(health.heardMicrophone && { microphone: good('It picks up sound.') }),
-    ...(health.silentMicrophone && { microphone: bad('It picks up nothing. Check its own switch, or choose another.') }),
+    ...(health.silentMicrophone && {
+      microphone: bad('It picks up nothing. Check its own switch, or choose another.'),
+    }),
   };
 }
 

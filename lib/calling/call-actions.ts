@@ -101,7 +101,8 @@ export function hangUp(id: string): void {
 }
 
 async function wish(id: string, control: 'muted' | 'held', on: boolean): Promise<void> {
-  const setWish = (value: boolean | undefined) => changeCall(id, { wished: { ...trackedCall(id)?.wished, [control]: value } });
+  const setWish = (value: boolean | undefined) =>
+    changeCall(id, { wished: { ...trackedCall(id)?.wished, [control]: value } });
   const stillWished = () => isLive(id) && trackedCall(id)?.wished[control] === on;
   setWish(on);
   const taken = await deliver(id, { action: control === 'muted' ? 'mute' : 'hold', on }, stillWished);
@@ -117,7 +118,9 @@ let digitsSent: Promise<unknown> = Promise.resolve();
 
 /** Digits wait for the ones before them, so that a repeat can't change their order. */
 export function sendDigits(id: string, digits: string): void {
-  useCalling.setState(({ keyed }) => ({ keyed: { callId: id, digits: (keyed?.callId === id ? keyed.digits : '') + digits } }));
+  useCalling.setState(({ keyed }) => ({
+    keyed: { callId: id, digits: (keyed?.callId === id ? keyed.digits : '') + digits },
+  }));
   digitsSent = digitsSent.then(() => isLive(id) && deliver(id, { action: 'dtmf', digits, key: newKey() }));
 }
 

@@ -35,7 +35,8 @@ function conclude({ live, involved, left }: TrackedCall): void {
   if (!involved || left || !live.outcome) return;
   const { talked, how } = live.outcome;
   if (talked && live.kind === 'outside') openWrapUp(live.id, titleOf(live), how);
-  else if (!['hung_up', 'remote_hung_up'].includes(how) || live.kind === 'colleague') useCalling.setState({ ended: live });
+  else if (!['hung_up', 'remote_hung_up'].includes(how) || live.kind === 'colleague')
+    useCalling.setState({ ended: live });
 }
 
 export function receiveView(live: LiveCall): void {
@@ -100,7 +101,8 @@ export function startCalling(): () => void {
     }),
   ];
   // The socket may have been ready before anything here was listening.
-  if (useConnection.getState().connected) api('GET /calls/live').then(({ items }) => items.forEach(receiveView), flashError);
+  if (useConnection.getState().connected)
+    api('GET /calls/live').then(({ items }) => items.forEach(receiveView), flashError);
   return () => {
     discardDraft();
     forgetCalls();

@@ -23,7 +23,8 @@ export const useDialer = create<Dialer>(() => BLANK);
 
 onSignOut(() => useDialer.setState(BLANK));
 
-const countryInUse = () => useDialer.getState().country ?? useSession.getState().session?.workspace?.defaultCountry ?? '';
+const countryInUse = () =>
+  useDialer.getState().country ?? useSession.getState().session?.workspace?.defaultCountry ?? '';
 
 /** Digits are grouped only while they are added at the end, so that the caret never jumps. */
 export function typeNumber(text: string): void {
@@ -40,7 +41,13 @@ export function pressDialKey(key: string, focus = false): void {
   if (focus) useDialer.setState(({ focusRequests }) => ({ focusRequests: focusRequests + 1 }));
 }
 
-export const eraseDialKey = (): void => typeNumber(useDialer.getState().typed.replace(/[^\s()-]?[\s()-]*$/u, '').trimEnd());
+export const eraseDialKey = (): void =>
+  typeNumber(
+    useDialer
+      .getState()
+      .typed.replace(/[^\s()-]?[\s()-]*$/u, '')
+      .trimEnd(),
+  );
 
 /** With nothing typed, it brings the last number back, as a phone does. */
 export async function dial(leg: 'app' | 'phone' = 'app'): Promise<void> {

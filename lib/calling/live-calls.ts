@@ -128,7 +128,9 @@ function reconcileMicrophone(roles: AppCall['role'][]): void {
   // A failure to open shows on the call screen, from the microphone's own store.
   if (need === 'talk' && changed) void openMicrophone();
   if (need === 'ring' && changed) {
-    void capture.mayOpenEarly().then((may) => may && microphoneFor === 'ring' && openMicrophone());
+    void capture.mayOpenEarly().then((may) => {
+      if (may && microphoneFor === 'ring') void openMicrophone();
+    });
   }
 }
 

@@ -23,7 +23,12 @@ export interface LinkHealth {
   heardMicrophone: boolean;
 }
 
-export const NEW_LINK: LinkHealth = { audio: 'connecting', poorNetwork: false, silentMicrophone: false, heardMicrophone: false };
+export const NEW_LINK: LinkHealth = {
+  audio: 'connecting',
+  poorNetwork: false,
+  silentMicrophone: false,
+  heardMicrophone: false,
+};
 
 export interface LinkOptions {
   codec: Codec;

@@ -30,7 +30,10 @@ export const emergencyIn = (typed: string, country: string): string | null =>
   emergencyNumber(typed, country) ?? emergencyNumber(typed, homeCountry());
 
 async function myCallerIds(): Promise<PhoneNumber[]> {
-  const numbers = await queryClient.ensureQueryData({ queryKey: ['GET /numbers', {}], queryFn: () => api('GET /numbers') });
+  const numbers = await queryClient.ensureQueryData({
+    queryKey: ['GET /numbers', {}],
+    queryFn: () => api('GET /numbers'),
+  });
   return callerIdsOf(numbers.items, me()?.id);
 }
 
@@ -104,7 +107,9 @@ async function callEmergency(digits: string): Promise<void> {
   // Only what is already known is used, since nothing may keep the member waiting.
   const carried = queryClient.getQueryData<Reply<'GET /server'>>(['GET /server', {}])?.emergencyCountries ?? [];
   const numbers = queryClient.getQueryData<Reply<'GET /numbers'>>(['GET /numbers', {}])?.items ?? [];
-  const line = callerIdsOf(numbers, me()?.id).find(({ country }) => carried.includes(country) && emergencyNumber(digits, country));
+  const line = callerIdsOf(numbers, me()?.id).find(
+    ({ country }) => carried.includes(country) && emergencyNumber(digits, country),
+  );
   if (!line || !useConnection.getState().online) return refuse();
   const ask: Ask = (from) => request('POST /calls', { body: { ...from, numberId: line.id, remote: digits } });
   return withMicrophone(() => startInApp(digits, ask).catch(sayUseAPhone), refuse);
@@ -145,10 +150,15 @@ export async function placeCall(call: CallRequest): Promise<void> {
     };
     if (call.leg !== 'phone') {
       const viaOwnPhone = me()?.forwardPhone ? () => void placeCall({ ...call, leg: 'phone' }) : null;
-      return await callInApp(title, (from) => request('POST /calls', { body: { ...body, ...from } }).then(placed), viaOwnPhone);
+      return await callInApp(
+        title,
+        (from) => request('POST /calls', { body: { ...body, ...from } }).then(placed),
+        viaOwnPhone,
+      );
     }
     // Over HTTP, since the socket repeats what goes unanswered and only a draft makes that harmless.
-    if (isFree()) await showPlacing(title, async () => placed(await api('POST /calls', { body: { ...body, leg: 'phone' } })).id);
+    if (isFree())
+      await showPlacing(title, async () => placed(await api('POST /calls', { body: { ...body, leg: 'phone' } })).id);
   } catch (error) {
     flashError(error, () => void placeCall(call));
   }

@@ -52,4 +52,6 @@ export function watchShortcuts(): () => void {
 
 /** Asks the browser to open `tel:` links in the dialer. Safari and insecure origins can't. */
 export const claimTelLinks: (() => void) | null =
-  'registerProtocolHandler' in navigator ? () => navigator.registerProtocolHandler('tel', '/app/dialer?number=%s') : null;
+  'registerProtocolHandler' in navigator
+    ? () => navigator.registerProtocolHandler('tel', '/app/dialer?number=%s')
+    : null;

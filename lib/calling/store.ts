@@ -33,7 +33,16 @@ export interface Calling {
   route: AudioRoute | null;
 }
 
-export const NO_CALLS: Calling = { calls: [], placing: null, ended: null, blocked: null, emergency: null, expanded: true, keyed: null, route: null };
+export const NO_CALLS: Calling = {
+  calls: [],
+  placing: null,
+  ended: null,
+  blocked: null,
+  emergency: null,
+  expanded: true,
+  keyed: null,
+  route: null,
+};
 
 export const useCalling = create<Calling>(() => NO_CALLS);
 
@@ -46,7 +55,8 @@ export function foremost({ calls }: Calling): AppCall | undefined {
 const isConversation = ({ kind }: LiveCall): boolean => kind === 'outside' || kind === 'colleague';
 
 /** Whether the call can be held, handed over or moved just now. */
-export const isSettled = (live: LiveCall): boolean => live.phase === 'talking' && isConversation(live) && !live.transfer;
+export const isSettled = (live: LiveCall): boolean =>
+  live.phase === 'talking' && isConversation(live) && !live.transfer;
 
 /** A phone menu may ask for digits before it answers. */
 export const takesDigits = ({ kind, phase, transfer }: LiveCall): boolean =>

@@ -20,7 +20,8 @@ export function titleOf(live: LiveCall): string {
   }
 }
 
-export const hasName = (live: LiveCall): boolean => (live.kind === 'colleague' ? live.colleague : live.contact) !== null;
+export const hasName = (live: LiveCall): boolean =>
+  (live.kind === 'colleague' ? live.colleague : live.contact) !== null;
 
 export function subtitleOf(live: LiveCall): string | null {
   switch (live.kind) {
@@ -73,7 +74,10 @@ export interface CallStatus {
 export function statusOf({ live, role, held, health }: AppCall): CallStatus {
   const onPhone = live.place?.leg === 'phone' || live.movingTo?.leg === 'phone';
   if (live.phase === 'reconnecting' || (role === 'here' && health?.audio === 'lost')) {
-    return { text: live.movingTo?.leg === 'phone' ? 'Reconnecting, and ringing your phone' : 'Reconnecting', tone: 'warning' };
+    return {
+      text: live.movingTo?.leg === 'phone' ? 'Reconnecting, and ringing your phone' : 'Reconnecting',
+      tone: 'warning',
+    };
   }
   switch (live.phase) {
     case 'ringing':
@@ -84,7 +88,8 @@ export function statusOf({ live, role, held, health }: AppCall): CallStatus {
     case 'transferring':
       return { text: `Transferring to ${live.transfer?.to.name ?? 'a colleague'}`, tone: 'muted' };
     case 'talking':
-      if (live.movingTo) return { text: live.movingTo.leg === 'phone' ? 'Ringing your phone' : 'Moving', tone: 'muted' };
+      if (live.movingTo)
+        return { text: live.movingTo.leg === 'phone' ? 'Ringing your phone' : 'Moving', tone: 'muted' };
       return held || live.transfer ? { text: 'On hold', tone: 'warning' } : { text: null, tone: 'success' };
     case 'ended':
       return { text: 'Call ended', tone: 'muted' };
@@ -140,7 +145,8 @@ export const MICROPHONE_PROBLEMS: Record<MicrophoneProblem, { title: string; adv
   },
   insecure: {
     title: 'This address can’t use the microphone',
-    advice: 'Browsers offer the microphone only to https:// sites and to localhost. Ask your Admin for a secure address.',
+    advice:
+      'Browsers offer the microphone only to https:// sites and to localhost. Ask your Admin for a secure address.',
   },
   missing: { title: 'No microphone found', advice: 'Plug in a headset or a microphone, then try again.' },
   busy: { title: 'The microphone won’t start', advice: 'Another program may be using it. Close that, then try again.' },

@@ -15,7 +15,13 @@ interface Notices {
   emergency: string | null;
 }
 
-export const NO_NOTICES: Notices = { permission: null, wakeable: false, warningDismissed: false, missed: null, emergency: null };
+export const NO_NOTICES: Notices = {
+  permission: null,
+  wakeable: false,
+  warningDismissed: false,
+  missed: null,
+  emergency: null,
+};
 
 export const useNotices = create<Notices>(() => NO_NOTICES);
 

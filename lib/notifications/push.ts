@@ -7,7 +7,11 @@ import { showNotice } from './browser-notices';
 import { canNotify, onWorkerMessage, withWorker } from './worker-link';
 import { clearShelf, putOnShelf } from './worker-shelf';
 
-const PERMISSIONS: Record<NotificationPermission, Permission> = { granted: 'granted', denied: 'denied', default: 'unasked' };
+const PERMISSIONS: Record<NotificationPermission, Permission> = {
+  granted: 'granted',
+  denied: 'denied',
+  default: 'unasked',
+};
 
 async function subscribe({ pushManager }: ServiceWorkerRegistration): Promise<void> {
   const { token } = useSession.getState();
