@@ -2,6 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/use-theme';
+import { fold } from '@/shared/folding';
 import { Labelled, SearchBox } from './field';
 import { Icon } from './icon';
 import { Press } from './press';
@@ -24,6 +25,8 @@ interface Choosing<Value> {
   options: readonly PickerOption<Value>[];
   value?: Value | null;
   onChange: (value: Value) => void;
+  /** Replaces the plain search of the options' words. */
+  search?: (text: string) => PickerOption<Value>[];
 }
 
 export interface PickerSheetProps<Value> extends Choosing<Value> {
@@ -33,16 +36,14 @@ export interface PickerSheetProps<Value> extends Choosing<Value> {
 }
 
 const SEARCH_FROM = 10;
-const unaccented = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
-export function PickerSheet<Value>({ title, open, onClose, options, value, onChange }: PickerSheetProps<Value>) {
+export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
+  const { title, open, onClose, options, value, onChange } = props;
   const [search, setSearch] = useState('');
   if (!open) return null;
   const searchable = options.length >= SEARCH_FROM;
-  const wanted = unaccented(search.trim());
-  const found = options.filter(({ label, detail = '', keywords = '' }) =>
-    unaccented(`${label} ${detail} ${keywords}`).includes(wanted),
-  );
+  const wanted = fold(search);
+  const found = props.search?.(search) ?? options.filter(({ label, detail = '', keywords = '' }) => fold(`${label} ${detail} ${keywords}`).includes(wanted));
   const close = () => {
     setSearch('');
     onClose();

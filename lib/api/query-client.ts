@@ -1,5 +1,5 @@
 // The cache of what the server said. Each entry is keyed by its route and input.
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { ApiError } from './api-error';
 
 export const CACHE_AGE_MS = 14 * 24 * 3600_000;
@@ -17,8 +17,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+export const queriesUnder = (paths: string[]): QueryFilters => ({
+  predicate: ({ queryKey }) => paths.some((path) => String(queryKey[0]).startsWith(`GET ${path}`)),
+});
+
 /** Reloads everything held from below these paths, as in `refresh('/calls', '/stats')`. */
-export const refresh = (...paths: string[]): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => paths.some((path) => String(queryKey[0]).startsWith(`GET ${path}`)),
-  });
+export const refresh = (...paths: string[]): Promise<void> => queryClient.invalidateQueries(queriesUnder(paths));

@@ -1,12 +1,8 @@
 // Moves between screens from anywhere: a screen, the rail, a notification or the call panel.
 import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import { create } from 'zustand';
-import { type RouteName, type RouteParams, ROUTES, TABS } from './routes';
-
-export interface Place {
-  name: RouteName;
-  params?: Record<string, string | undefined>;
-}
+import { admit } from './admission';
+import { type Place, type RouteName, type RouteParams, ROUTES, TABS } from './routes';
 
 type Target = {
   [Name in RouteName]: undefined extends RouteParams[Name]
@@ -37,22 +33,18 @@ export function notePlace(): void {
 const stackRoute = ({ name, params }: Place) =>
   TABS.includes(name) ? { name: 'Tabs', params: { screen: name, params } } : { name, params };
 
-export function open(place: Place): void {
+export function open(wanted: Place): void {
   // A tap on a notification can start the app, before there is anything to navigate.
-  if (!navigation.isReady()) return void (early = place);
+  if (!navigation.isReady()) return void (early = wanted);
+  const place = admit(wanted);
   const { place: now } = usePlace.getState();
   const { name, params } = stackRoute(place);
   const anotherOfItsKind = name === now?.name && JSON.stringify(params) !== JSON.stringify(now.params);
   navigation.dispatch(anotherOfItsKind ? StackActions.push(name, params) : CommonActions.navigate(name, params));
 }
 
-/** Forgets the screens behind this one, as after signing in or out. */
-export function restartAt(place: Place): void {
-  navigation.dispatch(CommonActions.reset({ index: 0, routes: [stackRoute(place)] }));
-}
-
 function swap(place: Place): void {
-  const { name, params } = stackRoute(place);
+  const { name, params } = stackRoute(admit(place));
   navigation.dispatch(StackActions.replace(name, params));
 }
 

@@ -40,6 +40,11 @@ export type RouteParams = {
 
 export type RouteName = keyof RouteParams;
 
+export interface Place {
+  name: RouteName;
+  params?: Record<string, string | undefined>;
+}
+
 /** `guest` is for the signed out, and `newcomer` for an account that has no workspace yet. */
 export type Audience = 'anyone' | 'guest' | 'newcomer' | 'member' | 'manager' | 'admin';
 
@@ -57,7 +62,7 @@ export const ROUTES: Record<RouteName, RouteEntry> = {
   SignIn: { path: 'sign-in', title: 'Sign in', audience: 'guest' },
   Register: { path: 'register', title: 'Create account', audience: 'anyone' },
   ForgotPassword: { path: 'forgot-password', title: 'Forgot password', audience: 'guest' },
-  ResetPassword: { path: 'reset-password', title: 'Reset password', audience: 'anyone' },
+  ResetPassword: { path: 'reset', title: 'Reset password', audience: 'anyone' },
   CreateWorkspace: { path: 'create-workspace', title: 'Create workspace', audience: 'newcomer' },
   Connect: { path: 'connect', title: 'Connect the phone app', audience: 'anyone' },
   More: { path: 'more', title: 'More', audience: 'member' },

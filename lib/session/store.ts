@@ -11,11 +11,20 @@ interface SessionState {
   token: string | null;
   /** Null while signed out, and until the server or the cache has said whose the token is. */
   session: Session | null;
+  /** True while signing out, when the server's closing of the socket is no surprise. */
+  leaving: boolean;
   /** How the last sign-in ended. */
   ended: 'signed_out' | 'expired' | null;
 }
 
-export const useSession = create<SessionState>(() => ({ restored: false, token: null, session: null, ended: null }));
+export const useSession = create<SessionState>(() => ({ restored: false, token: null, session: null, leaving: false, ended: null }));
+
+export type Standing = 'guest' | 'newcomer' | 'member';
+
+export function standingOf({ session }: SessionState): Standing {
+  if (!session) return 'guest';
+  return session.member ? 'member' : 'newcomer';
+}
 
 const cleanUps = new Set<() => unknown>();
 
@@ -25,7 +34,7 @@ export function onSignOut(cleanUp: () => unknown): void {
 }
 
 export async function dropSession(ended: SessionState['ended']): Promise<void> {
-  useSession.setState({ token: null, session: null, ended });
+  useSession.setState(({ leaving }) => ({ token: null, session: null, ended: leaving ? 'signed_out' : ended }));
   const results = await Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp()));
   for (const result of results) if (result.status === 'rejected') console.error(result.reason);
 }
