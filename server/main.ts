@@ -59,7 +59,7 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
 
   const { db, pool } = teardown.add(await openDatabase(settings, log, overrides.store));
   const cluster = teardown.add(singleServer(clock));
-  const directory = teardown.add(await loadDirectory({ db, cluster, log }));
+  const directory = teardown.add(await loadDirectory({ settings, db, cluster, log }));
   const audiences = trackAudiences(cluster, directory);
   const presence = trackPresence({ cluster, clock }, directory, audiences.emitHere);
   const jobs = teardown.add(await startJobs(pool, log));

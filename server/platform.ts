@@ -2,6 +2,7 @@
 import type { Logger } from 'pino';
 import type { ServerEvent } from '@/shared/events';
 import type { ChosenStatus, DiallingPolicy, Member, PhoneNumber, Workspace } from '@/shared/model';
+import type { PushAddress } from './accounts/tables';
 import type { Clock } from './clock';
 import type { Cluster } from './cluster/contract';
 import type { Database } from './db/database';
@@ -41,6 +42,7 @@ export interface Office {
 export interface Directory {
   office(workspaceId: string): Office | undefined;
   activeNumber(e164: string): PhoneNumber | undefined;
+  pushAddress(deviceId: string): PushAddress | null;
   /** Call after writing to a workspace, its members, their devices or its numbers. Other servers follow. */
   reload(workspaceId: string): Promise<void>;
   /** The cheap form of `reload`, for when only one account's member row or devices changed. */

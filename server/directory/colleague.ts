@@ -1,9 +1,9 @@
 // A member's row as routing and the API know it.
-import { type devices, type members, PIN_ATTEMPTS, type workspaces } from '../accounts/tables';
+import { type members, PIN_ATTEMPTS, type workspaces } from '../accounts/tables';
 import type { Workspace } from '@/shared/model';
 import type { Colleague } from '../platform';
 
-export function colleagueOf(row: typeof members.$inferSelect, signedIn: (typeof devices.$inferSelect)[]): Colleague {
+export function colleagueOf(row: typeof members.$inferSelect, devices: Colleague['devices']): Colleague {
   const { accountId, status, pinHash, pinFailures, invitedAt, removedAt, ...shown } = row;
   return {
     ...shown,
@@ -11,11 +11,7 @@ export function colleagueOf(row: typeof members.$inferSelect, signedIn: (typeof 
     pin: !pinHash ? 'none' : pinFailures >= PIN_ATTEMPTS ? 'locked' : 'set',
     invitedAt: invitedAt.toISOString(),
     active: accountId !== null,
-    devices: signedIn.map(({ id, name, push }) => ({
-      id,
-      name,
-      wakeable: push !== null && (push.service !== 'apns' || push.voipToken !== null),
-    })),
+    devices,
   };
 }
 

@@ -1,11 +1,12 @@
 // Workspaces, members, numbers and sign-ins in memory. Every server holds all of them and re-reads what changes.
 import { and, type Column, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import type { PhoneNumber } from '@/shared/model';
-import { devices, members, workspaces } from '../accounts/tables';
+import { devices, members, type PushAddress, workspaces } from '../accounts/tables';
 import type { Actor, SignIn } from '../http/handlers';
 import { numberRecordOf } from '../numbers/record';
 import { numbers } from '../numbers/tables';
 import type { Colleague, Directory, Office, Platform } from '../platform';
+import { canWake } from '../push/services';
 import { colleagueOf, workspaceRecordOf } from './colleague';
 import { reloadQueue } from './reload-queue';
 
@@ -30,30 +31,37 @@ type MemberRow = typeof members.$inferSelect;
 type DeviceRow = typeof devices.$inferSelect;
 type Subject = { kind: 'workspace' | 'account'; id: string } | { kind: 'everything' };
 
-export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 'log'>): Promise<FullDirectory> {
-  const { db, cluster, log } = platform;
+export async function loadDirectory(
+  platform: Pick<Platform, 'settings' | 'db' | 'cluster' | 'log'>,
+): Promise<FullDirectory> {
+  const { settings, db, cluster, log } = platform;
   const offices = new Map<string, HeldOffice>();
   const activeNumbers = new Map<string, PhoneNumber>();
   const signIns = new Map<string, SignIn>();
-  const tokensOf = new Map<string, string[]>();
+  const devicesOf = new Map<string, DeviceRow[]>();
+  const pushAddresses = new Map<string, PushAddress | null>();
   const seats = new Map<string, { workspaceId: string; memberId: string }>();
   const listeners: Parameters<Directory['onReload']>[0][] = [];
   const seen = new Set<string>();
 
   function setDevices(accountId: string, rows: DeviceRow[]) {
-    for (const tokenHash of tokensOf.get(accountId) ?? []) signIns.delete(tokenHash);
-    for (const { tokenHash, id } of rows) signIns.set(tokenHash, { accountId, deviceId: id });
-    tokensOf.set(
-      accountId,
-      rows.map((row) => row.tokenHash),
-    );
+    for (const { tokenHash, id } of devicesOf.get(accountId) ?? []) {
+      signIns.delete(tokenHash);
+      pushAddresses.delete(id);
+    }
+    for (const { tokenHash, id, push } of rows) {
+      signIns.set(tokenHash, { accountId, deviceId: id });
+      pushAddresses.set(id, push);
+    }
+    devicesOf.set(accountId, rows);
   }
 
   function seat(row: MemberRow, accountId: string, signedIn: DeviceRow[]) {
     const office = offices.get(row.workspaceId);
     setDevices(accountId, signedIn);
     seats.set(accountId, { workspaceId: row.workspaceId, memberId: row.id });
-    office?.members.set(row.id, colleagueOf(row, signedIn));
+    const shown = signedIn.map(({ id, name, push }) => ({ id, name, wakeable: canWake(settings, push) }));
+    office?.members.set(row.id, colleagueOf(row, shown));
     office?.accountIds.add(accountId);
   }
 
@@ -115,7 +123,7 @@ export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 
   async function readEverything() {
     await readWorkspaces();
     // These are looked up again when next used.
-    for (const accountId of [...tokensOf.keys()]) if (!seats.has(accountId)) setDevices(accountId, []);
+    for (const accountId of [...devicesOf.keys()]) if (!seats.has(accountId)) setDevices(accountId, []);
   }
 
   const queue = reloadQueue<Subject>(log, (subject) => {
@@ -142,6 +150,7 @@ export async function loadDirectory(platform: Pick<Platform, 'db' | 'cluster' | 
     office: (id) => offices.get(id),
     offices: () => offices.values(),
     activeNumber: (e164) => activeNumbers.get(e164),
+    pushAddress: (deviceId) => pushAddresses.get(deviceId) ?? null,
     reload: (id) => reloadEverywhere({ kind: 'workspace', id }),
     reloadAccount: (id) => reloadEverywhere({ kind: 'account', id }),
     onReload: (listener) => void listeners.push(listener),
