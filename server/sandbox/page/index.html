@@ -12,7 +12,7 @@
     <header>
       <div>
         <h1>Sandbox carrier</h1>
-        <p class="muted">Play your customers. No call, text or letter leaves this machine.</p>
+        <p class="muted">Play your customers. No call or text leaves this machine.</p>
       </div>
       <a class="button tinted" href="/app/" target="_blank">Open the app</a>
     </header>

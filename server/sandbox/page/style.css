@@ -92,7 +92,7 @@ main {
   padding-block: 4px;
 }
 .list > label {
-  min-height: 48px;
+  min-height: 56px;
 }
 .list > * + * {
   border-top: 1px solid var(--border);
@@ -204,6 +204,7 @@ button:active,
 
 /* A phone's screen is dark in both schemes, as the app's call screens are. */
 .screen {
+  align-content: center;
   min-height: 96px;
   padding: 12px;
   border-radius: 12px;
