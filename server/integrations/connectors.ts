@@ -11,6 +11,7 @@ const entry = z.strictObject({
   authorizationUrl: url,
   tokenUrl: url,
   revocationUrl: url.optional(),
+  issuer: url.optional(),
   clientId: z.string().min(1),
   clientSecret: z.string().min(1).optional(),
   clientAuthentication: z.enum(['post', 'basic']).optional(),

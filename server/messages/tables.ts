@@ -80,6 +80,7 @@ export const sentParts = pgTable(
   (table) => [
     primaryKey({ columns: [table.messageId, table.position] }),
     index('sent_parts_by_carrier_id').on(table.carrierId),
+    index('sent_parts_by_time').on(table.sentAt),
   ],
 );
 
