@@ -62,6 +62,8 @@ const environment = z.object({
 
   NUMBER_STOCK: z.string().optional(),
   SMPP_URL: url('smpp', 'ssmpp').optional(),
+  SMS_SEGMENTS_PER_MINUTE: count.default(600),
+  SMS_SEGMENTS_PER_DAY: count.default(20_000),
   SMTP_URL: url('smtp', 'smtps').optional(),
   MAIL_FROM: z.string().optional(),
 
@@ -71,9 +73,11 @@ const environment = z.object({
   APNS_BUNDLE_ID: z.string().optional(),
   APNS_HOST: z.string().default('api.push.apple.com'),
   FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  FCM_HOST: z.string().default('fcm.googleapis.com'),
 
   CONNECTORS_FILE: z.string().optional(),
   WEBHOOK_ALLOW_PRIVATE: flag.default(false),
+  WEBHOOK_RETRY_SECONDS: count.default(5),
 });
 
 type Environment = z.output<typeof environment>;

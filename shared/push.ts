@@ -34,7 +34,8 @@ export interface NativeRing {
   serverCallId: string;
   hasVideo: false;
   startedAt: string;
-  caller: { id: string; displayName: string; phoneNumber?: string };
+  /** `id` is the caller's number where there is one. It is not sent as `phoneNumber`, or iOS would hide the name. */
+  caller: { id: string; displayName: string };
   metadata: { expiresAt: string };
 }
 
@@ -49,6 +50,9 @@ export interface NativeRingOver {
 
 /** The Android notification channel of notices. The app creates it. */
 export const NOTICE_CHANNEL = 'notices';
+
+/** Links that open the phone app look like `cloudphone://app/calls`. */
+export const APP_SCHEME = 'cloudphone';
 
 export const callTag = (callId: string) => `call-${callId}`;
 export const threadTag = (numberId: string, remote: string) => `thread-${numberId}-${remote}`;

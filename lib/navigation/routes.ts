@@ -35,7 +35,7 @@ export type RouteParams = {
   Messages: undefined;
   NewMessage: { remote?: string } | undefined;
   Thread: { numberId: string; remote: string };
-  Integrations: undefined;
+  Integrations: { answer?: string } | undefined;
 };
 
 export type RouteName = keyof RouteParams;

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { LiveCall } from '@/shared/live-call';
 import type { Call, Message, PhoneNumber } from '@/shared/model';
-import { isE164, showNumber } from '@/shared/phone';
+import { showNumber } from '@/shared/phone';
 import { callTag, type PushNotice, threadPath, threadTag } from '@/shared/push';
 import type { Push } from './contract';
 
@@ -33,7 +33,6 @@ export function ringPush(live: LiveCall, expiresAt: string, now: Date): Push {
         id: remote ?? colleague?.id ?? id,
         // The system's call screen has this one line.
         displayName: [title, ...context].join(' · '),
-        phoneNumber: remote && isE164(remote) ? remote : undefined,
       },
       metadata: { expiresAt },
     },
