@@ -21,4 +21,8 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
   // Contacts, numbers and the dashboard
 
   // Messages and integrations
+  Messages: screen(() => import('./messages/messages-screen'), 'MessagesScreen'),
+  NewMessage: screen(() => import('./messages/new-message-screen'), 'NewMessageScreen'),
+  Thread: screen(() => import('./messages/thread-screen'), 'ThreadScreen'),
+  Integrations: screen(() => import('./integrations/integrations-screen'), 'IntegrationsScreen'),
 };
