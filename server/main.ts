@@ -21,17 +21,21 @@ import { dispatcher } from './http/dispatch';
 import { serveEvents } from './http/event-socket';
 import type { Handlers } from './http/handlers';
 import { listen } from './http/listen';
+import type { Reach } from './http/outgoing';
 import { apiRouter } from './http/router';
 import { webApp } from './http/web-app';
 import { website } from './http/website';
+import { startIntegrations } from './integrations';
 import { startJobs } from './jobs/queue';
 import { createLog } from './log';
 import { smtpMail } from './mail/smtp';
 import { mediaOptions, startMedia } from './media/engine';
 import { startNumbers } from './numbers';
 import type { NumberSupply } from './numbers/supply';
+import { startMessages } from './messages';
 import { packageFile } from './paths';
 import type { Mail, Platform } from './platform';
+import { startPush } from './push';
 import { startSandbox } from './sandbox';
 import { localUrl, type Settings } from './settings';
 import { startStats } from './stats';
@@ -45,6 +49,7 @@ export interface Overrides {
   store?: EmbeddedStore;
   hashCost?: number;
   supply?: NumberSupply;
+  pushReach?: Reach;
   websiteFolder?: string;
 }
 
@@ -84,15 +89,21 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const numbers = teardown.add(await startNumbers(platform, { supply: overrides.supply ?? sandbox?.supply ?? stock }));
   const dialling = teardown.add(await startDialling(platform));
   const history = startCallLog(platform);
+  const { callLog } = history;
+  const smppUrl = settings.SMPP_URL ?? sandbox?.smsc.url;
+  const messages = teardown.add(startMessages(platform, { smppUrl, gate: dialling.gate, callLog }));
+  const push = teardown.add(startPush(platform, { callLog, messages, reach: overrides.pushReach }));
+  const connectors = sandbox ? [sandbox.connector.entry] : [];
+  const integrations = teardown.add(await startIntegrations(platform, { callLog, messages, connectors }));
 
   const calls = teardown.add(
     await startCalls(platform, {
       trunk,
       media,
-      callLog: history.callLog,
+      callLog,
       gate: dialling.gate,
-      waker: { ring() {}, stop() {} },
-      alerts: { forwarded() {} },
+      waker: push.waker,
+      alerts: messages.alerts,
       setGreeting: numbers.setGreeting,
     }),
   );
@@ -102,6 +113,9 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
     ...numbers.handlers,
     ...dialling.handlers,
     ...history.handlers,
+    ...messages.handlers,
+    ...push.handlers,
+    ...integrations.handlers,
     ...calls.handlers,
     ...startContacts(platform).handlers,
     ...startStats(platform).handlers,
@@ -124,7 +138,9 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
     trunk,
     media,
     sandbox,
-    callLog: history.callLog,
+    messages,
+    push,
+    callLog,
     gate: dialling.gate,
   };
 }

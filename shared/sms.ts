@@ -13,10 +13,9 @@ export const GSM_EXTENSION = new Map(
   Object.entries({ '\f': 10, '^': 20, '{': 40, '}': 41, '\\': 47, '[': 60, '~': 61, ']': 62, '|': 64, '€': 101 }),
 );
 
-const septets = new Map([
-  ...[...GSM_ALPHABET].flatMap((letter, code) => (code === GSM_ESCAPE ? [] : [[letter, [code]] as const])),
-  ...[...GSM_EXTENSION].map(([letter, code]) => [letter, [GSM_ESCAPE, code]] as const),
-] as [string, readonly number[]][]);
+const septets = new Map([...GSM_ALPHABET].map((letter, code) => [letter, [code]]));
+septets.delete(GSM_ALPHABET.charAt(GSM_ESCAPE));
+for (const [letter, code] of GSM_EXTENSION) septets.set(letter, [GSM_ESCAPE, code]);
 
 /** Undefined for a character that GSM-7 lacks. */
 export const septetsOf = (character: string) => septets.get(character);
