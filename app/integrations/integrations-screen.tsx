@@ -38,7 +38,8 @@ function ConnectorRow({ connector }: { connector: Integration }) {
   const unlink = useChange('DELETE /integrations/:id');
   const disconnect = async () => {
     const message = 'It stops receiving your calls and texts. What it already has stays there.';
-    if (await confirm({ title: `Disconnect ${name}?`, message, action: 'Disconnect', danger: true })) unlink.mutate({ params: { id } });
+    if (await confirm({ title: `Disconnect ${name}?`, message, action: 'Disconnect', danger: true }))
+      unlink.mutate({ params: { id } });
   };
   return (
     <SettingRow
@@ -48,7 +49,14 @@ function ConnectorRow({ connector }: { connector: Integration }) {
       subtitle={<Standing integration={connector} />}
       actions={
         connected ? (
-          <Button small variant="plain" tone={lastError ? 'danger' : 'neutral'} label="Disconnect" busy={unlink.isPending} onPress={disconnect} />
+          <Button
+            small
+            variant="plain"
+            tone={lastError ? 'danger' : 'neutral'}
+            label="Disconnect"
+            busy={unlink.isPending}
+            onPress={disconnect}
+          />
         ) : (
           <Button small variant="tinted" label="Connect" onPress={() => void startLinking(id)} />
         )
@@ -75,14 +83,34 @@ export function IntegrationsScreen({ answer }: ScreenProps<'Integrations'>) {
             <ConnectorRow key={connector.id} connector={connector} />
           ))}
           {connectors.length === 0 && (
-            <SettingRow icon="extension" tone="neutral" title="None on offer" subtitle="This server’s operator can list them in CONNECTORS_FILE." />
+            <SettingRow
+              icon="extension"
+              tone="neutral"
+              title="None on offer"
+              subtitle="This server’s operator can list them in CONNECTORS_FILE."
+            />
           )}
         </Group>
-        <Group title="Webhooks" footer="Call and SMS events are posted to your URL as signed JSON. A failed post is tried three more times.">
+        <Group
+          title="Webhooks"
+          footer="Call and SMS events are posted to your URL as signed JSON. A failed post is tried three more times."
+        >
           {webhooks.map((webhook) => (
-            <SettingRow key={webhook.id} icon="webhook" title={webhook.name} subtitle={<Standing integration={webhook} />} onPress={() => setEditing(webhook)} />
+            <SettingRow
+              key={webhook.id}
+              icon="webhook"
+              title={webhook.name}
+              subtitle={<Standing integration={webhook} />}
+              onPress={() => setEditing(webhook)}
+            />
           ))}
-          <SettingRow icon="add" title="Add webhook" titleColor="primary" chevron={false} onPress={() => setEditing('new')} />
+          <SettingRow
+            icon="add"
+            title="Add webhook"
+            titleColor="primary"
+            chevron={false}
+            onPress={() => setEditing('new')}
+          />
         </Group>
       </>
     );
@@ -91,7 +119,11 @@ export function IntegrationsScreen({ answer }: ScreenProps<'Integrations'>) {
     <Screen title="Integrations" scroll>
       <Loaded query={query}>{lists}</Loaded>
       {editing && (
-        <WebhookSheet webhook={editing === 'new' ? undefined : editing} onAdded={setEditing} onClose={() => setEditing(null)} />
+        <WebhookSheet
+          webhook={editing === 'new' ? undefined : editing}
+          onAdded={setEditing}
+          onClose={() => setEditing(null)}
+        />
       )}
     </Screen>
   );

@@ -20,7 +20,11 @@ interface WebhookSheetProps {
 }
 
 const CopyButton = ({ what, text }: { what: string; text: string }) => (
-  <IconButton icon="content-copy" label={`Copy ${what}`} onPress={() => void setStringAsync(text).then(() => flash('Copied.'), flashError)} />
+  <IconButton
+    icon="content-copy"
+    label={`Copy ${what}`}
+    onPress={() => void setStringAsync(text).then(() => flash('Copied.'), flashError)}
+  />
 );
 
 const formOf = (webhook: Integration | undefined) => ({
@@ -44,13 +48,30 @@ export function WebhookSheet({ webhook, onAdded, onClose }: WebhookSheetProps) {
   const edited = JSON.stringify(form) !== JSON.stringify(formOf(webhook));
 
   const toggle = (event: IntegrationEvent) =>
-    setForm({ ...form, events: INTEGRATION_EVENTS.filter((other) => form.events.includes(other) !== (other === event)) });
+    setForm({
+      ...form,
+      events: INTEGRATION_EVENTS.filter((other) => form.events.includes(other) !== (other === event)),
+    });
   const save = () => (webhook ? change.mutate({ params: { id: webhook.id }, body: form }) : add.mutate({ body: form }));
   const close = async () => {
-    if (!edited || (await confirm({ title: 'Discard your changes?', message: 'They have not been saved.', action: 'Discard', danger: true }))) onClose();
+    if (
+      !edited ||
+      (await confirm({
+        title: 'Discard your changes?',
+        message: 'They have not been saved.',
+        action: 'Discard',
+        danger: true,
+      }))
+    )
+      onClose();
   };
   const askToRemove = async ({ id, name }: Integration) => {
-    const question = { title: `Remove ${name}?`, message: 'No more events will be posted to it.', action: 'Remove', danger: true };
+    const question = {
+      title: `Remove ${name}?`,
+      message: 'No more events will be posted to it.',
+      action: 'Remove',
+      danger: true,
+    };
     if (await confirm(question)) remove.mutate({ params: { id } });
   };
 
@@ -69,11 +90,22 @@ export function WebhookSheet({ webhook, onAdded, onClose }: WebhookSheetProps) {
         error={fields.targetUrl}
         right={webhook && <CopyButton what="URL" text={form.targetUrl} />}
       />
-      <Field label="Name" placeholder="Optional" value={form.name} onChangeText={(name) => setForm({ ...form, name })} error={fields.name} />
+      <Field
+        label="Name"
+        placeholder="Optional"
+        value={form.name}
+        onChangeText={(name) => setForm({ ...form, name })}
+        error={fields.name}
+      />
       <Labelled label="Events" error={fields.events}>
         <View style={styles.events}>
           {INTEGRATION_EVENTS.map((event) => (
-            <Chip key={event} label={EVENT_LABELS[event]} selected={form.events.includes(event)} onPress={() => toggle(event)} />
+            <Chip
+              key={event}
+              label={EVENT_LABELS[event]}
+              selected={form.events.includes(event)}
+              onPress={() => toggle(event)}
+            />
           ))}
         </View>
       </Labelled>
@@ -88,7 +120,15 @@ export function WebhookSheet({ webhook, onAdded, onClose }: WebhookSheetProps) {
       )}
       <FormProblem message={problem} />
       <View style={styles.buttons}>
-        {webhook && <Button label="Remove" variant="tinted" tone="danger" busy={remove.isPending} onPress={() => void askToRemove(webhook)} />}
+        {webhook && (
+          <Button
+            label="Remove"
+            variant="tinted"
+            tone="danger"
+            busy={remove.isPending}
+            onPress={() => void askToRemove(webhook)}
+          />
+        )}
         <Button label={webhook ? 'Save' : 'Add'} busy={isPending} onPress={save} style={styles.main} />
       </View>
     </Sheet>

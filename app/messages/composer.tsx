@@ -56,7 +56,13 @@ export function Composer({ draftName, onSend }: ComposerProps) {
         </View>
         <IconButton icon="send" label="Send" variant="solid" size={TARGET} disabled={!ready} onPress={send} />
       </View>
-      <Text role={problem ? 'alert' : undefined} variant="small" color={problem ? 'danger' : 'muted'} tabular style={styles.counter}>
+      <Text
+        role={problem ? 'alert' : undefined}
+        variant="small"
+        color={problem ? 'danger' : 'muted'}
+        tabular
+        style={styles.counter}
+      >
         {problem ?? counter}
       </Text>
     </View>

@@ -88,7 +88,14 @@ export function MessageBubble({ bubble, previous }: { bubble: Bubble; previous: 
 }
 
 const styles = StyleSheet.create({
-  slot: { width: '100%', maxWidth: COLUMN_WIDTH + 32, alignSelf: 'center', paddingHorizontal: 16, paddingBottom: 10, gap: 3 },
+  slot: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH + 32,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+    paddingBottom: 10,
+    gap: 3,
+  },
   day: { alignSelf: 'center', paddingVertical: 12 },
   bubble: { maxWidth: '78%', borderRadius: 18, borderWidth: 1, paddingHorizontal: 14, paddingVertical: 9 },
   ours: { borderBottomRightRadius: 4 },

@@ -22,7 +22,13 @@ function Suggestions({ search, onChoose }: { search: string; onChoose: (e164: st
   const contacts = useApi('GET /contacts', { query }, { keepPrevious: true }).data?.items ?? [];
   const rows = contacts.flatMap(({ id, name, phones }) =>
     phones.map((phone) => (
-      <Row key={id + phone} title={name} subtitle={showNumber(phone)} left={<Avatar name={name} size={40} />} onPress={() => onChoose(phone)} />
+      <Row
+        key={id + phone}
+        title={name}
+        subtitle={showNumber(phone)}
+        left={<Avatar name={name} size={40} />}
+        onPress={() => onChoose(phone)}
+      />
     )),
   );
   return rows.length > 0 && <Group title="Contacts">{rows}</Group>;
@@ -54,7 +60,10 @@ export function NewMessageScreen({ remote = '' }: ScreenProps<'NewMessage'>) {
         label="From"
         value={line?.id}
         onChange={setChosenId}
-        options={lines.map(({ id, label, e164: own }) => ({ value: id, label: [label, showNumber(own)].filter(Boolean).join(' · ') }))}
+        options={lines.map(({ id, label, e164: own }) => ({
+          value: id,
+          label: [label, showNumber(own)].filter(Boolean).join(' · '),
+        }))}
       />
       <Field
         label="To"
@@ -69,7 +78,12 @@ export function NewMessageScreen({ remote = '' }: ScreenProps<'NewMessage'>) {
     </>
   );
   const none = (
-    <Empty icon="sms" tone="neutral" title="No number that can text" message="An Admin can buy a number with SMS, or assign one to you." />
+    <Empty
+      icon="sms"
+      tone="neutral"
+      title="No number that can text"
+      message="An Admin can buy a number with SMS, or assign one to you."
+    />
   );
   return (
     <Screen title="New message" scroll footer={line && <Composer draftName="new" onSend={send} />}>

@@ -74,10 +74,18 @@ export function ThreadScreen({ numberId, remote }: ScreenProps<'Thread'>) {
       subtitle={[contactName && showNumber(remote), via].filter(Boolean).join(' · ')}
       leading={<Avatar name={contactName} size={36} />}
       actions={actions}
-      footer={closed ? <Banner tone="neutral" icon="block" message={closed} /> : <Composer draftName={threadName(key)} onSend={send} />}
+      footer={
+        closed ? (
+          <Banner tone="neutral" icon="block" message={closed} />
+        ) : (
+          <Composer draftName={threadName(key)} onSend={send} />
+        )
+      }
     >
       {bubbles.length === 0 ? (
-        <Loaded query={query}>{() => <Empty icon="chat" title="No texts yet" message="Write the first one below." />}</Loaded>
+        <Loaded query={query}>
+          {() => <Empty icon="chat" title="No texts yet" message="Write the first one below." />}
+        </Loaded>
       ) : (
         <FlashList
           ref={list}

@@ -10,7 +10,10 @@ let lastAnswer: string | undefined;
 export async function finishLinking(answer: string): Promise<void> {
   if (answer === lastAnswer) return;
   lastAnswer = answer;
-  await api('POST /integrations/oauth/finish', { body: { answer } }).then(({ name }) => flash(`${name} is connected.`), flashError);
+  await api('POST /integrations/oauth/finish', { body: { answer } }).then(
+    ({ name }) => flash(`${name} is connected.`),
+    flashError,
+  );
   await refresh('/integrations');
 }
 

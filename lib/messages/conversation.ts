@@ -48,7 +48,14 @@ export function threadLines(threads: Thread[], outbox: Outgoing[]): ThreadLine[]
   for (const text of [...outbox].reverse()) {
     const known = listed.get(threadName(text));
     if (lines.has(threadName(text)) || !isUnlisted(text, known ? [known.last] : [])) continue;
-    const fresh = { numberId: text.numberId, remote: text.remote, contactId: null, contactName: null, unread: 0, optedOut: false };
+    const fresh = {
+      numberId: text.numberId,
+      remote: text.remote,
+      contactId: null,
+      contactName: null,
+      unread: 0,
+      optedOut: false,
+    };
     lines.set(threadName(text), { ...(known ?? fresh), last: bubbleOf(text) });
   }
   for (const [name, thread] of listed) if (!lines.has(name)) lines.set(name, thread);

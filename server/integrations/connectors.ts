@@ -32,7 +32,9 @@ export const readConnectors = (path: string | undefined): ConnectorEntry[] =>
 const PLACEHOLDER = /\{\{\s*([\w.]+)\s*\}\}/g;
 
 const valueAt = (source: unknown, path: string): unknown =>
-  path.split('.').reduce((value, name) => (Object.hasOwn(Object(value), name) ? Reflect.get(Object(value), name) : null), source);
+  path
+    .split('.')
+    .reduce((value, name) => (Object.hasOwn(Object(value), name) ? Reflect.get(Object(value), name) : null), source);
 
 /** Fills values, never JSON text, so nothing that a person wrote can change the body's shape. */
 export function fillTemplate(template: unknown, source: object): unknown {

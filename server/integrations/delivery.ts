@@ -45,12 +45,19 @@ export function deliverer(context: IntegrationContext) {
     if (!sealed || !held?.refresh || !connector) throw new Error(NO_LONGER_AUTHORISED);
     const unchanged = and(eq(integrations.id, row.id), eq(integrations.sealed, sealed));
     const fresh = await connector.oauth.refresh(held.refresh).catch(async (error: unknown) => {
-      if (oauthCause(error) !== 'invalid_grant') throw new Error(`Its token could not be renewed (${oauthCause(error)}).`);
-      await db.update(integrations).set({ connected: false, sealed: null, lastError: NO_LONGER_AUTHORISED }).where(unchanged);
+      if (oauthCause(error) !== 'invalid_grant')
+        throw new Error(`Its token could not be renewed (${oauthCause(error)}).`);
+      await db
+        .update(integrations)
+        .set({ connected: false, sealed: null, lastError: NO_LONGER_AUTHORISED })
+        .where(unchanged);
       context.changed(row.workspaceId);
       throw new Error(NO_LONGER_AUTHORISED);
     });
-    await db.update(integrations).set({ sealed: tokens.seal(fresh) }).where(unchanged);
+    await db
+      .update(integrations)
+      .set({ sealed: tokens.seal(fresh) })
+      .where(unchanged);
     return fresh;
   }
 
@@ -67,7 +74,10 @@ export function deliverer(context: IntegrationContext) {
     if (!entry || !held) throw new Error('This server no longer offers it.');
     const body = JSON.stringify(fillTemplate(entry.body, { id, ...event }));
     const post = ({ access }: Tokens) =>
-      postToConnector(entry.eventUrl, body, { authorization: `Bearer ${access}`, 'content-type': entry.contentType ?? 'application/json' });
+      postToConnector(entry.eventUrl, body, {
+        authorization: `Bearer ${access}`,
+        'content-type': entry.contentType ?? 'application/json',
+      });
     const expired = held.refresh && (held.expiresAt ?? Infinity) < clock.now() + EXPIRY_MARGIN_MS;
     const answer = expired ? null : await post(held);
     return answer && answer.status !== 401 ? answer : post(await renew(row, held));

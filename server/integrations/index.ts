@@ -39,7 +39,9 @@ export async function startIntegrations(platform: Platform, { callLog, messages,
   function publish(happening: Omit<OutsideEvent, 'timestamp'> | null): void {
     if (!happening) return;
     const work = fanOut({ ...happening, timestamp: new Date(clock.now()).toISOString() })
-      .catch((error: unknown) => log.error({ err: error, type: happening.type }, 'An event did not reach the integrations'))
+      .catch((error: unknown) =>
+        log.error({ err: error, type: happening.type }, 'An event did not reach the integrations'),
+      )
       .finally(() => underWay.delete(work));
     underWay.add(work);
   }

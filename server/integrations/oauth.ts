@@ -31,8 +31,18 @@ export function oauthClient(entry: ConnectorEntry, redirectUri: string, now: () 
   return {
     async authorizationUrl(state: string, verifier: string): Promise<string> {
       const url = new URL(entry.authorizationUrl);
-      const challenge = { code_challenge: await oauth.calculatePKCECodeChallenge(verifier), code_challenge_method: 'S256' };
-      const query = { ...client, response_type: 'code', redirect_uri: redirectUri, scope: entry.scope, state, ...challenge };
+      const challenge = {
+        code_challenge: await oauth.calculatePKCECodeChallenge(verifier),
+        code_challenge_method: 'S256',
+      };
+      const query = {
+        ...client,
+        response_type: 'code',
+        redirect_uri: redirectUri,
+        scope: entry.scope,
+        state,
+        ...challenge,
+      };
       for (const [name, value] of Object.entries(query)) if (value) url.searchParams.set(name, value);
       return url.href;
     },
@@ -41,7 +51,15 @@ export function oauthClient(entry: ConnectorEntry, redirectUri: string, now: () 
     async exchange(answer: URLSearchParams, verifier: string): Promise<Tokens> {
       if (!entry.issuer) answer.delete('iss');
       const checked = oauth.validateAuthResponse(server, client, answer, oauth.skipStateCheck);
-      const response = await oauth.authorizationCodeGrantRequest(server, client, proof, checked, redirectUri, verifier, options);
+      const response = await oauth.authorizationCodeGrantRequest(
+        server,
+        client,
+        proof,
+        checked,
+        redirectUri,
+        verifier,
+        options,
+      );
       return tokensOf(await oauth.processAuthorizationCodeResponse(server, client, response));
     },
 
@@ -52,7 +70,9 @@ export function oauthClient(entry: ConnectorEntry, redirectUri: string, now: () 
 
     async revoke({ access, refresh }: Tokens): Promise<void> {
       if (!entry.revocationUrl) return;
-      await oauth.processRevocationResponse(await oauth.revocationRequest(server, client, proof, refresh ?? access, options));
+      await oauth.processRevocationResponse(
+        await oauth.revocationRequest(server, client, proof, refresh ?? access, options),
+      );
     },
   };
 }

@@ -32,9 +32,13 @@ export function integrationHandlers(context: IntegrationContext): Handlers<typeo
 
   function readTarget(typed: string): URL {
     const url = URL.parse(typed.includes('://') ? typed : `https://${typed}`);
-    if (!url || !['http:', 'https:'].includes(url.protocol)) throw invalidField('targetUrl', 'Enter a URL that starts with https://.');
+    if (!url || !['http:', 'https:'].includes(url.protocol))
+      throw invalidField('targetUrl', 'Enter a URL that starts with https://.');
     if (!settings.WEBHOOK_ALLOW_PRIVATE && isPlainlyPrivate(url)) {
-      throw invalidField('targetUrl', 'That is a private address. The operator can allow those with WEBHOOK_ALLOW_PRIVATE.');
+      throw invalidField(
+        'targetUrl',
+        'That is a private address. The operator can allow those with WEBHOOK_ALLOW_PRIVATE.',
+      );
     }
     return url;
   }
@@ -62,7 +66,12 @@ export function integrationHandlers(context: IntegrationContext): Handlers<typeo
       const unseen = context.entries
         .filter(({ id }) => !known.some(({ connectorId }) => connectorId === id))
         .map(({ id, name, events = [...INTEGRATION_EVENTS] }) => ({ connectorId: id, name, events }))
-        .map((entry) => ({ ...entry, workspaceId: actor.member.workspaceId, kind: 'crm_connector' as const, connected: false }));
+        .map((entry) => ({
+          ...entry,
+          workspaceId: actor.member.workspaceId,
+          kind: 'crm_connector' as const,
+          connected: false,
+        }));
       if (unseen.length > 0) await db.insert(integrations).values(unseen).onConflictDoNothing();
       const rows = unseen.length > 0 ? await list(actor) : known;
       return { items: rows.filter((row) => row.connected || context.connectorOf(row)).map(recordOf), next: null };
@@ -75,8 +84,17 @@ export function integrationHandlers(context: IntegrationContext): Handlers<typeo
         throw new ApiError(409, 'too_many_webhooks', `A workspace has at most ${MAX_WEBHOOKS} webhooks.`);
       }
       const sealed = context.secrets.seal(`whsec_${randomBytes(32).toString('base64')}`);
-      const chosen = { name: body.name || url.host, targetUrl: url.href, events: [...new Set(body.events ?? INTEGRATION_EVENTS)] };
-      const row = onlyRow(await db.insert(integrations).values({ workspaceId, kind: 'webhook', connected: true, sealed, ...chosen }).returning());
+      const chosen = {
+        name: body.name || url.host,
+        targetUrl: url.href,
+        events: [...new Set(body.events ?? INTEGRATION_EVENTS)],
+      };
+      const row = onlyRow(
+        await db
+          .insert(integrations)
+          .values({ workspaceId, kind: 'webhook', connected: true, sealed, ...chosen })
+          .returning(),
+      );
       context.changed(workspaceId);
       return recordOf(row);
     },
@@ -85,7 +103,11 @@ export function integrationHandlers(context: IntegrationContext): Handlers<typeo
       const row = await find(actor, params.id);
       if (row.kind !== 'webhook') throw notFound('webhook');
       const { href, host } = readTarget(body.targetUrl ?? row.targetUrl ?? '');
-      const chosen = { name: (body.name ?? row.name) || host, targetUrl: href, events: [...new Set(body.events ?? row.events)] };
+      const chosen = {
+        name: (body.name ?? row.name) || host,
+        targetUrl: href,
+        events: [...new Set(body.events ?? row.events)],
+      };
       return recordOf(await update(row, { ...chosen, lastError: href === row.targetUrl ? row.lastError : null }));
     },
 
@@ -127,11 +149,22 @@ export function integrationHandlers(context: IntegrationContext): Handlers<typeo
       const { entry, oauth } = connectorOf(row);
       const tokens = await oauth.exchange(answer, attempt.verifier).catch((error: unknown) => {
         const cause = oauthCause(error);
-        const message = cause === 'access_denied' ? `Access to ${entry.name} was not allowed.` : `${entry.name} refused the link (${cause}).`;
+        const message =
+          cause === 'access_denied'
+            ? `Access to ${entry.name} was not allowed.`
+            : `${entry.name} refused the link (${cause}).`;
         throw new ApiError(400, 'not_authorised', message);
       });
       const events = entry.events ?? [...INTEGRATION_EVENTS];
-      return recordOf(await update(row, { name: entry.name, events, connected: true, sealed: context.tokens.seal(tokens), lastError: null }));
+      return recordOf(
+        await update(row, {
+          name: entry.name,
+          events,
+          connected: true,
+          sealed: context.tokens.seal(tokens),
+          lastError: null,
+        }),
+      );
     },
   };
 }

@@ -45,7 +45,9 @@ export function startCallerTexts(context: MessageContext, link: SmppLink | null,
   }
 
   const tell = (memberId: string, occasion: Occasion) =>
-    void send(memberId, occasion).catch((error: unknown) => log.warn({ err: error, memberId }, 'A caller text was not sent'));
+    void send(memberId, occasion).catch((error: unknown) =>
+      log.warn({ err: error, memberId }, 'A caller text was not sent'),
+    );
 
   callLog.onStateChange(({ id, workspaceId, numberId, remote, contactName, state }, _before, facts) => {
     if (!numberId || (state !== 'missed' && state !== 'voicemail')) return;

@@ -75,7 +75,13 @@ export async function takePart(context: MessageContext, from: Address, to: Addre
   const number = context.directory.activeNumber(remoteOf(to, ''));
   if (!number) return false;
   const { reference, total } = part;
-  const group = { workspaceId: number.workspaceId, numberId: number.id, remote: remoteOf(from, number.country), reference, total };
+  const group = {
+    workspaceId: number.workspaceId,
+    numberId: number.id,
+    remote: remoteOf(from, number.country),
+    reference,
+    total,
+  };
   await alone(context, group, (tx) => add(context, tx, group, part));
   return true;
 }

@@ -10,7 +10,10 @@ export interface Envelope {
 }
 
 /** Gives the business number to send from, or the refusal. Asked again just before sending, as a text may have waited. */
-export async function clearance({ db, gate, directory }: MessageContext, envelope: Envelope): Promise<string | ApiError> {
+export async function clearance(
+  { db, gate, directory }: MessageContext,
+  envelope: Envelope,
+): Promise<string | ApiError> {
   const { workspaceId, numberId, remote } = envelope;
   const blocked = gate.checkDestination(workspaceId, remote);
   if (blocked) return new ApiError(403, blocked.code, blocked.message);
@@ -35,5 +38,9 @@ export async function spend({ cluster, settings }: MessageContext, workspaceId: 
   const passed = limits.findLast(({ most }, index) => (totals[index] ?? 0) > most);
   if (!passed) return null;
   await add(-segments);
-  return new ApiError(429, passed.code, `This workspace may send ${passed.most} SMS segments a ${passed.span}. Try again later.`);
+  return new ApiError(
+    429,
+    passed.code,
+    `This workspace may send ${passed.most} SMS segments a ${passed.span}. Try again later.`,
+  );
 }

@@ -10,7 +10,11 @@ import type { Actor } from '../http/handlers';
 import { messageRecordOf } from './record';
 import { messages, threads } from './tables';
 
-export function matching(actor: Actor, table: typeof messages | typeof threads, key: { numberId?: string; remote?: string }) {
+export function matching(
+  actor: Actor,
+  table: typeof messages | typeof threads,
+  key: { numberId?: string; remote?: string },
+) {
   return and(
     visibleRows(actor, table),
     key.numberId ? eq(table.numberId, key.numberId) : undefined,
@@ -18,7 +22,11 @@ export function matching(actor: Actor, table: typeof messages | typeof threads, 
   );
 }
 
-export async function listMessages(db: Database, actor: Actor, query: Checked<'GET /messages', 'query'>): Promise<Page<Message>> {
+export async function listMessages(
+  db: Database,
+  actor: Actor,
+  query: Checked<'GET /messages', 'query'>,
+): Promise<Page<Message>> {
   const rows = await db
     .select()
     .from(messages)
@@ -28,7 +36,11 @@ export async function listMessages(db: Database, actor: Actor, query: Checked<'G
   return pageBy(rows.map(messageRecordOf), query.limit, ({ createdAt }) => createdAt);
 }
 
-export async function listThreads(db: Database, actor: Actor, query: Checked<'GET /threads', 'query'>): Promise<Page<Thread>> {
+export async function listThreads(
+  db: Database,
+  actor: Actor,
+  query: Checked<'GET /threads', 'query'>,
+): Promise<Page<Thread>> {
   const latest = db
     .select()
     .from(threads)

@@ -21,7 +21,8 @@ export function messageHandlers(context: MessageContext, link: SmppLink | null):
   async function admit(envelope: Envelope, segments: number): Promise<void> {
     const from = await clearance(context, envelope);
     if (typeof from !== 'string') throw from;
-    if (!link) throw new ApiError(409, 'sms_not_set_up', "Texts aren't set up on this server. The operator can set SMPP_URL.");
+    if (!link)
+      throw new ApiError(409, 'sms_not_set_up', "Texts aren't set up on this server. The operator can set SMPP_URL.");
     const overLimit = await spend(context, envelope.workspaceId, segments);
     if (overLimit) throw overLimit;
   }
@@ -99,7 +100,11 @@ export function messageHandlers(context: MessageContext, link: SmppLink | null):
         .set({ unread: 0 })
         .where(and(matching(actor, threads, body), gt(threads.unread, 0)));
       if (!rowCount) return;
-      events.emit(actor.member.workspaceId, { to: 'number', numberId: body.numberId }, { type: 'changed', topic: 'threads' });
+      events.emit(
+        actor.member.workspaceId,
+        { to: 'number', numberId: body.numberId },
+        { type: 'changed', topic: 'threads' },
+      );
     },
   };
 }

@@ -32,7 +32,9 @@ export function startSender(context: MessageContext, link: SmppLink) {
   const claimed = ({ id, claimedBy }: MessageRow) => and(eq(messages.id, id), eq(messages.claimedBy, claimedBy ?? ''));
 
   async function fail(row: MessageRow, error: string) {
-    (await db.update(messages).set({ state: 'failed', error, claimedBy: null }).where(claimed(row)).returning()).forEach(announce);
+    (
+      await db.update(messages).set({ state: 'failed', error, claimedBy: null }).where(claimed(row)).returning()
+    ).forEach(announce);
   }
 
   async function recordSent(row: MessageRow, carrierIds: string[]) {
@@ -89,7 +91,10 @@ export function startSender(context: MessageContext, link: SmppLink) {
   /** Sending again could text someone twice, so a message whose sender died is left for a person to retry. */
   async function failAbandoned() {
     const busy = new Set(sending.keys());
-    for (const row of await db.select().from(messages).where(and(queued, isNotNull(messages.claimedBy)))) {
+    for (const row of await db
+      .select()
+      .from(messages)
+      .where(and(queued, isNotNull(messages.claimedBy)))) {
       const own = row.claimedBy === cluster.serverId;
       if (own ? !busy.has(row.id) : await cluster.isGone(row.claimedBy ?? '')) await fail(row, UNCONFIRMED);
     }

@@ -53,5 +53,6 @@ export async function obeyKeyword(tx: Database, { workspaceId, numberId, remote,
       .set({ optedOut: true })
       .where(and(eq(threads.numberId, numberId), eq(threads.remote, remote)));
   }
-  if (START_WORDS.has(word)) await tx.update(threads).set({ optedOut: false }).where(optedOutThreads(workspaceId, remote));
+  if (START_WORDS.has(word))
+    await tx.update(threads).set({ optedOut: false }).where(optedOutThreads(workspaceId, remote));
 }

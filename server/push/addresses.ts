@@ -44,6 +44,12 @@ export async function storeAddress(platform: Platform, deviceId: string, address
 
 /** Leaves a token that was registered meanwhile, and an iPhone's other token. */
 export async function dropHandle(platform: Platform, deviceId: string, name: string, handle: string): Promise<void> {
-  const rest = name === 'voipToken' || name === 'alertToken' ? sql`${devices.push} || ${JSON.stringify({ [name]: null })}::jsonb` : null;
-  await reload(platform, await write(platform.db, rest, sql`${devices.id} = ${deviceId} and ${field(name)} = ${handle}`));
+  const rest =
+    name === 'voipToken' || name === 'alertToken'
+      ? sql`${devices.push} || ${JSON.stringify({ [name]: null })}::jsonb`
+      : null;
+  await reload(
+    platform,
+    await write(platform.db, rest, sql`${devices.id} = ${deviceId} and ${field(name)} = ${handle}`),
+  );
 }

@@ -29,13 +29,16 @@ export function openApns(settings: Settings, now: () => number, ca?: string) {
   }
   const key = readSettingFile('APNS_KEY_FILE', file, readKey);
   const tokens = renewed(now, TOKEN_LIFE_MS, () =>
-    new SignJWT({ iss: teamId, iat: Math.floor(now() / 1000) }).setProtectedHeader({ alg: 'ES256', kid: keyId }).sign(key),
+    new SignJWT({ iss: teamId, iat: Math.floor(now() / 1000) })
+      .setProtectedHeader({ alg: 'ES256', kid: keyId })
+      .sign(key),
   );
   let session: ClientHttp2Session | undefined;
 
   async function exchange(headers: OutgoingHttpHeaders, body: object) {
     // A session's error reaches each of its requests too, and is handled there.
-    if (!session || session.closed || session.destroyed) session = connect(`https://${settings.APNS_HOST}`, { ca }).on('error', () => {});
+    if (!session || session.closed || session.destroyed)
+      session = connect(`https://${settings.APNS_HOST}`, { ca }).on('error', () => {});
     const used = session;
     const timer = setTimeout(() => used.destroy(new Error('APNs did not answer')), ANSWER_WITHIN_MS);
     try {
@@ -52,7 +55,10 @@ export function openApns(settings: Settings, now: () => number, ca?: string) {
     switch (push.kind) {
       case 'ring':
         // An expiry of 0 means now or never.
-        return [{ 'apns-push-type': 'voip', 'apns-topic': `${bundleId}.voip`, 'apns-expiration': 0 }, { aps: {}, incomingCall: push.native }];
+        return [
+          { 'apns-push-type': 'voip', 'apns-topic': `${bundleId}.voip`, 'apns-expiration': 0 },
+          { aps: {}, incomingCall: push.native },
+        ];
       case 'notice': {
         const { type, title, body, path, tag } = push.notice;
         const headers = {

@@ -22,4 +22,7 @@ async function check(service: PushCheck['service'], open: () => Checkable): Prom
 }
 
 export const checkPush = (settings: Settings, ca?: string): Promise<PushCheck[]> =>
-  Promise.all([check('apns', () => openApns(settings, Date.now, ca)), check('fcm', () => openFcm(settings, Date.now, ca))]);
+  Promise.all([
+    check('apns', () => openApns(settings, Date.now, ca)),
+    check('fcm', () => openFcm(settings, Date.now, ca)),
+  ]);

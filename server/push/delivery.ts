@@ -49,9 +49,11 @@ export function startDelivery(platform: Platform, reach: Reach) {
   async function deliver(deviceId: string, { field, handle, send }: Route, push: Push, until: number): Promise<void> {
     if (!send) return void counts.unconfigured++;
     const attempt = () =>
-      send(Math.max(0, Math.floor((until - clock.now()) / 1000))).catch(
-        (error: Error): PushResult => ({ outcome: 'failed', reason: error.message, retry: true }),
-      );
+      send(Math.max(0, Math.floor((until - clock.now()) / 1000))).catch((error: Error): PushResult => ({
+        outcome: 'failed',
+        reason: error.message,
+        retry: true,
+      }));
     let result = await attempt();
     for (const ms of RETRY_MS[push.kind]) {
       if (result.outcome !== 'failed' || !result.retry) break;
@@ -74,7 +76,9 @@ export function startDelivery(platform: Platform, reach: Reach) {
         const address = directory.pushAddress(id);
         const route = address && routeOf(address, push, open.has(id));
         if (!route) continue;
-        deliver(id, route, push, until).catch((error: unknown) => log.warn({ err: error }, 'A dead push address was kept'));
+        deliver(id, route, push, until).catch((error: unknown) =>
+          log.warn({ err: error }, 'A dead push address was kept'),
+        );
       }
     },
     close() {

@@ -44,11 +44,19 @@ export function openFcm(settings: Settings, now: () => number, ca?: string) {
 
   const tokens = renewed(now, TOKEN_LIFE_MS, async () => {
     const iat = Math.floor(now() / 1000);
-    const assertion = await new SignJWT({ iss: account.client_email, scope: SCOPE, aud: account.token_uri, iat, exp: iat + 3600 })
+    const assertion = await new SignJWT({
+      iss: account.client_email,
+      scope: SCOPE,
+      aud: account.token_uri,
+      iat,
+      exp: iat + 3600,
+    })
       .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
       .sign(account.private_key);
     const form = new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion });
-    const { status, text } = await post(account.token_uri, String(form), { 'content-type': 'application/x-www-form-urlencoded' });
+    const { status, text } = await post(account.token_uri, String(form), {
+      'content-type': 'application/x-www-form-urlencoded',
+    });
     if (status !== 200) throw new Error(`Google refused the service account: ${status} ${text.slice(0, 200)}`);
     return z.object({ access_token: z.string() }).parse(JSON.parse(text)).access_token;
   });
@@ -58,7 +66,10 @@ export function openFcm(settings: Settings, now: () => number, ca?: string) {
     const android = { priority: push.kind === 'ring_over' ? 'NORMAL' : 'HIGH', ttl: `${ttlSec}s` };
     const body = JSON.stringify({ message: { token: deviceToken, data: dataOf(push), android } });
     const token = tokens.get();
-    const { status, text } = await post(url, body, { authorization: `Bearer ${await token}`, 'content-type': 'application/json' });
+    const { status, text } = await post(url, body, {
+      authorization: `Bearer ${await token}`,
+      'content-type': 'application/json',
+    });
     if (status === 200) return { outcome: 'sent' };
     const dead = DEAD_TOKEN.exec(text);
     if (dead) return { outcome: 'rejected', reason: dead[0] };

@@ -44,7 +44,11 @@ export function startPush(platform: Platform, { callLog, messages, reach = { all
     },
     stop(workspaceId, memberId, live) {
       for (const member of membersOf(workspaceId, [memberId])) {
-        delivery.push(member, { kind: 'ring_over', data: { type: 'ring_over', callId: live.id } }, clock.now() + RING_OVER_LIFE_MS);
+        delivery.push(
+          member,
+          { kind: 'ring_over', data: { type: 'ring_over', callId: live.id } },
+          clock.now() + RING_OVER_LIFE_MS,
+        );
       }
     },
   };
@@ -67,18 +71,27 @@ export function startPush(platform: Platform, { callLog, messages, reach = { all
     const notice = messageNotice(message, contactId ? (await matchContact(db, workspaceId, remote))?.name : undefined);
     const assignees = directory.office(workspaceId)?.numbers.get(numberId)?.assignees ?? [];
     const told = membersOf(workspaceId, assignees).filter(({ notifications }) => notifications.messages);
-    events.emit(workspaceId, { to: 'members', memberIds: told.map(({ id }) => id) }, { type: 'message.notice', message, notice });
+    events.emit(
+      workspaceId,
+      { to: 'members', memberIds: told.map(({ id }) => id) },
+      { type: 'message.notice', message, notice },
+    );
     for (const member of told) notify(member, notice);
   }
   messages.onMessage((message) => {
-    if (message.state === 'received') tellOf(message).catch((error: unknown) => log.warn({ err: error }, 'Nobody was told of a text'));
+    if (message.state === 'received')
+      tellOf(message).catch((error: unknown) => log.warn({ err: error }, 'Nobody was told of a text'));
   });
 
   function statusOf(deviceId: string) {
     const address = directory.pushAddress(deviceId);
     const configured = configuredServices(settings);
     const otherwise = address && !configured[address.service] ? 'unconfigured' : 'unregistered';
-    return { configured, vapidPublicKey: delivery.vapidPublicKey, device: canWake(settings, address) ? 'ready' : otherwise } as const;
+    return {
+      configured,
+      vapidPublicKey: delivery.vapidPublicKey,
+      device: canWake(settings, address) ? 'ready' : otherwise,
+    } as const;
   }
 
   const handlers: Handlers<typeof pushEndpoints> = {

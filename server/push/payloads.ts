@@ -23,7 +23,15 @@ export function ringPush(live: LiveCall, expiresAt: string, now: Date): Push {
   const context = [...(number ? [lineName(number)] : []), ...handedOver];
   return {
     kind: 'ring',
-    web: { type: 'ring', callId: id, title, body: ['Incoming call', ...context].join(' · '), path: '/app/calls', tag: callTag(id), expiresAt },
+    web: {
+      type: 'ring',
+      callId: id,
+      title,
+      body: ['Incoming call', ...context].join(' · '),
+      path: '/app/calls',
+      tag: callTag(id),
+      expiresAt,
+    },
     native: {
       eventId: randomUUID(),
       serverCallId: id,

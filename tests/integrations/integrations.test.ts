@@ -32,7 +32,8 @@ async function receiver(status = 204) {
   return self;
 }
 
-const find = async (admin: ApiClient, kind: string) => (await admin.get('/integrations')).items.find((item: Json) => item.kind === kind);
+const find = async (admin: ApiClient, kind: string) =>
+  (await admin.get('/integrations')).items.find((item: Json) => item.kind === kind);
 
 test("a webhook gets its workspace's chosen events, signed", async () => {
   const [team, others, hook] = [await textingTeam(server), await textingTeam(server), await receiver()];
@@ -48,28 +49,34 @@ test("a webhook gets its workspace's chosen events, signed", async () => {
   ]);
 });
 
-test('a failing webhook is retried 3 times with backoff, across a restart, and then shows its error', { timeout: 120_000 }, async () => {
-  const hook = await receiver(302);
-  const onDisk = { env: { ...env, DATA_DIR: scratchFolder('webhooks') } };
-  const first = await startTestServer(onDisk);
-  const team = await textingTeam(first);
-  await team.admin.post('/integrations', { targetUrl: hook.targetUrl });
-  await first.callLog.store([missedCall(team)]);
-  await expect.poll(() => hook.posts).not.toEqual([]);
-  await first.close();
+test(
+  'a failing webhook is retried 3 times with backoff, across a restart, and then shows its error',
+  { timeout: 120_000 },
+  async () => {
+    const hook = await receiver(302);
+    const onDisk = { env: { ...env, DATA_DIR: scratchFolder('webhooks') } };
+    const first = await startTestServer(onDisk);
+    const team = await textingTeam(first);
+    await team.admin.post('/integrations', { targetUrl: hook.targetUrl });
+    await first.callLog.store([missedCall(team)]);
+    await expect.poll(() => hook.posts).not.toEqual([]);
+    await first.close();
 
-  const second = await startTestServer(onDisk);
-  onTestFinished(second.close);
-  const admin = await second.login(team.admin.email);
-  const lastError = async () => (await find(admin, 'webhook')).lastError;
-  await expect.poll(lastError, { timeout: 60_000, interval: 250 }).toBe('It answered with HTTP status 302.');
-  expect(hook.posts.map(({ headers }) => headers['webhook-id'])).toEqual(Array(4).fill(hook.posts[0]!.headers['webhook-id']));
-  expect(hook.posts[3]!.at - hook.posts[2]!.at).toBeGreaterThan(3000);
+    const second = await startTestServer(onDisk);
+    onTestFinished(second.close);
+    const admin = await second.login(team.admin.email);
+    const lastError = async () => (await find(admin, 'webhook')).lastError;
+    await expect.poll(lastError, { timeout: 60_000, interval: 250 }).toBe('It answered with HTTP status 302.');
+    expect(hook.posts.map(({ headers }) => headers['webhook-id'])).toEqual(
+      Array(4).fill(hook.posts[0]!.headers['webhook-id']),
+    );
+    expect(hook.posts[3]!.at - hook.posts[2]!.at).toBeGreaterThan(3000);
 
-  hook.status = 200;
-  await second.callLog.store([missedCall(team)]);
-  await expect.poll(lastError).toBeNull();
-});
+    hook.status = 200;
+    await second.callLog.store([missedCall(team)]);
+    await expect.poll(lastError).toBeNull();
+  },
+);
 
 test('a loopback target is refused unless the operator allows it', async () => {
   const strict = await startTestServer({ env: { ...env, WEBHOOK_ALLOW_PRIVATE: 'false' } });
@@ -77,13 +84,16 @@ test('a loopback target is refused unless the operator allows it', async () => {
   const { admin } = await strict.team({ agents: 0 });
   const { targetUrl } = await receiver();
   for (const typed of [targetUrl, targetUrl.replace('127.0.0.1', 'localhost'), targetUrl.replace('http', 'ftp')]) {
-    expect((await admin.send('POST', '/integrations', { targetUrl: typed })).body.error.fields).toHaveProperty('targetUrl');
+    expect((await admin.send('POST', '/integrations', { targetUrl: typed })).body.error.fields).toHaveProperty(
+      'targetUrl',
+    );
   }
 });
 
 test('the address check knows private hosts however they are written', () => {
   const verdicts = (hosts: string) => hosts.split(' ').filter((host) => isPlainlyPrivate(new URL(`http://${host}/`)));
-  const inside = '127.1 2130706433 0x7f.0.0.1 10.1.2.3 172.31.0.1 192.168.0.9 169.254.1.1 [::1] [::ffff:10.0.0.1] [fd00::1] localhost. crm a.local';
+  const inside =
+    '127.1 2130706433 0x7f.0.0.1 10.1.2.3 172.31.0.1 192.168.0.9 169.254.1.1 [::1] [::ffff:10.0.0.1] [fd00::1] localhost. crm a.local';
   expect(verdicts(inside).join(' ')).toBe(inside);
   expect(verdicts('example.com 203.0.113.7 [2001:db8::1]')).toEqual([]);
 });
@@ -115,21 +125,29 @@ test('a connector is linked, gets events, renews its token once, and is disconne
   const { id, link, body } = await authorise(team.admin, 'allow', 'app');
   expect(link).toMatch(/^cloudphone:\/\/app\/integrations\?answer=/);
   expect(await team.admin.post('/integrations/oauth/finish', body)).toMatchObject({ connected: true, secret: null });
-  const stored = async () => (await server.platform.db.select().from(integrations).where(eq(integrations.id, id)))[0]!.sealed;
+  const stored = async () =>
+    (await server.platform.db.select().from(integrations).where(eq(integrations.id, id)))[0]!.sealed;
   expect(Buffer.from((await stored())!, 'base64url').toString()).not.toContain('access');
 
   crm.expireAccessTokens();
   await server.callLog.store([missedCall(team), missedCall(team), missedCall(team)]);
-  await expect.poll(crm.events).toEqual(Array(3).fill({ event: 'call.missed', summary: `Missed call from ${CUSTOMER}` }));
+  await expect
+    .poll(crm.events)
+    .toEqual(Array(3).fill({ event: 'call.missed', summary: `Missed call from ${CUSTOMER}` }));
   expect(crm.liveGrants()).toBe(1);
 
   await team.admin.delete(`/integrations/${id}`);
-  expect([(await find(team.admin, 'crm_connector')).connected, await stored(), crm.liveGrants()]).toEqual([false, null, 0]);
+  expect([(await find(team.admin, 'crm_connector')).connected, await stored(), crm.liveGrants()]).toEqual([
+    false,
+    null,
+    0,
+  ]);
 });
 
 test('a denied, forged or borrowed authorisation links nothing', async () => {
   const [{ admin }, others] = [await server.team(), await server.team()];
-  const finish = async (who: ApiClient, body: object) => (await who.send('POST', '/integrations/oauth/finish', body)).body.error;
+  const finish = async (who: ApiClient, body: object) =>
+    (await who.send('POST', '/integrations/oauth/finish', body)).body.error;
   expect((await finish(admin, (await authorise(admin, 'deny')).body)).message).toMatch(/was not allowed/);
   expect((await finish(others.admin, (await authorise(admin)).body)).code).toBe('attempt_expired');
   expect((await finish(admin, { answer: 'nonsense' })).code).toBe('attempt_expired');

@@ -28,7 +28,8 @@ beforeEach(() => void Object.assign(smsc, { submitted: [], answer: () => accepte
 afterAll(() => server.close().then(smsc.close));
 
 const TWO_PARTS = 'a'.repeat(161);
-const inbound = (body: string, reference = 1) => partsOf({ from: CUSTOMER, to: team.number.e164, body }, reference, false);
+const inbound = (body: string, reference = 1) =>
+  partsOf({ from: CUSTOMER, to: team.number.e164, body }, reference, false);
 
 test('is delivered only when every part is, with decimal receipts for hex ids in any order', async () => {
   const message = await team.text(TWO_PARTS);
@@ -77,7 +78,10 @@ test('a text on the wire when the link drops is not sent again; later ones wait 
 test('parts are joined before decoding, out of order and repeated', async () => {
   const bytes = Buffer.from('A😀B', 'utf16le').swap16();
   const part = (position: number, data: Buffer) =>
-    shortMessage(CUSTOMER, team.number.e164, Buffer.concat([Buffer.of(6, 8, 4, 1, 44, 2, position), data]), { esmClass: 0x40, coding: 8 });
+    shortMessage(CUSTOMER, team.number.e164, Buffer.concat([Buffer.of(6, 8, 4, 1, 44, 2, position), data]), {
+      esmClass: 0x40,
+      coding: 8,
+    });
   for (const message of [part(2, bytes.subarray(4)), part(2, bytes.subarray(4)), part(1, bytes.subarray(0, 4))]) {
     expect(await smsc.deliver(message)).toBe(Status.ok);
   }
@@ -94,11 +98,15 @@ test('a text is acknowledged only once it is stored', async () => {
   const { db } = server.platform;
   const [message] = inbound('Keep me');
   await db.execute(sql`alter table threads rename to threads_away`);
-  const refused = await smsc.deliver(message!).finally(() => db.execute(sql`alter table threads_away rename to threads`));
+  const refused = await smsc
+    .deliver(message!)
+    .finally(() => db.execute(sql`alter table threads_away rename to threads`));
   expect(refused).toBe(Status.tryLater);
   expect(await smsc.deliver(message!)).toBe(Status.ok);
   expect((await team.bodies()).filter((body: string) => body === 'Keep me')).toHaveLength(1);
-  expect(await smsc.deliver(shortMessage(CUSTOMER, '+442079469999', Buffer.from('Nobody')))).toBe(Status.invalidDestination);
+  expect(await smsc.deliver(shortMessage(CUSTOMER, '+442079469999', Buffer.from('Nobody')))).toBe(
+    Status.invalidDestination,
+  );
   expect(await smsc.deliver(Buffer.from('broken'))).toBe(Status.invalidLength);
 });
 
@@ -107,8 +115,13 @@ test('two servers send each text once, and share its parts and receipts', async 
   smsc.open = false;
   smsc.drop();
   await expect.poll(server.messages.linkUp).toBe(false);
-  const queued = await Promise.all(Array.from({ length: 30 }, (_, index) => team.text(`Text ${index}`, { remote: `+44207946095${index % 9}` })));
-  const second = startMessages({ ...server.platform, cluster }, { smppUrl: smsc.url, gate: server.gate, callLog: server.callLog });
+  const queued = await Promise.all(
+    Array.from({ length: 30 }, (_, index) => team.text(`Text ${index}`, { remote: `+44207946095${index % 9}` })),
+  );
+  const second = startMessages(
+    { ...server.platform, cluster },
+    { smppUrl: smsc.url, gate: server.gate, callLog: server.callLog },
+  );
   onTestFinished(second.close);
   const answer = smsc.answer;
   smsc.answer = async (message) => (await expect.poll(smsc.links).toBe(2), answer(message));
@@ -142,14 +155,23 @@ test('kill -9 loses no part or receipt, and sends nothing twice', { timeout: 180
 
   async function serve() {
     const PORT = await freePort();
-    const child = spawn(process.execPath, [packageFile('dist/cli.js')], { env: { ...env, PORT }, cwd: env.DATA_DIR, stdio: 'ignore' });
+    const child = spawn(process.execPath, [packageFile('dist/cli.js')], {
+      env: { ...env, PORT },
+      cwd: env.DATA_DIR,
+      stdio: 'ignore',
+    });
     const exited = once(child, 'exit');
     const kill = async () => void (child.kill('SIGKILL'), await exited);
     onTestFinished(kill);
     const api = apiClient(`http://127.0.0.1:${PORT}`, agent.token);
     await expect.poll(async () => (await api.get('/threads/summary')).link, { timeout: 60_000 }).toBe('up');
-    const states = async () => (await api.get('/messages')).items.map(({ body, state }: Json) => `${body.slice(0, 9)} ${state}`).reverse();
-    return { kill, states, text: (body: string) => api.post('/messages', { numberId: number.id, remote: CUSTOMER, body }) };
+    const states = async () =>
+      (await api.get('/messages')).items.map(({ body, state }: Json) => `${body.slice(0, 9)} ${state}`).reverse();
+    return {
+      kill,
+      states,
+      text: (body: string) => api.post('/messages', { numberId: number.id, remote: CUSTOMER, body }),
+    };
   }
 
   const first = await serve();
@@ -163,6 +185,8 @@ test('kill -9 loses no part or receipt, and sends nothing twice', { timeout: 180
   const second = await serve();
   await carrier.receipt('Taken');
   await carrier.deliver(parts[1]!);
-  await expect.poll(second.states).toEqual(['Taken delivered', 'In flight failed', 'Waiting sent', 'aaaaaaaaa received']);
+  await expect
+    .poll(second.states)
+    .toEqual(['Taken delivered', 'In flight failed', 'Waiting sent', 'aaaaaaaaa received']);
   expect(carrier.submitted).toHaveLength(3);
 });

@@ -10,15 +10,24 @@ beforeAll(async () => void (server = await startTestServer({ env: { SMS_SEGMENTS
 afterAll(() => server.close());
 
 const smsc = () => server.sandbox!.smsc;
-const sentFrom = ({ e164 }: Json) => smsc().texts().filter(({ from }) => from === e164);
+const sentFrom = ({ e164 }: Json) =>
+  smsc()
+    .texts()
+    .filter(({ from }) => from === e164);
 
 test('a text in local form is delivered, and the apps see each state', async () => {
   const { agent, number, text } = await textingTeam(server);
   const socket = await agent.connect();
   const body = `@ £ _ € Ö ${'a'.repeat(150)}`;
-  expect(await text(body, { remote: '020 7946 0958' })).toMatchObject({ remote: CUSTOMER, state: 'queued', segments: 2 });
+  expect(await text(body, { remote: '020 7946 0958' })).toMatchObject({
+    remote: CUSTOMER,
+    state: 'queued',
+    segments: 2,
+  });
   await socket.next('message.status', ({ message }) => message.state === 'delivered');
-  const states = socket.events.filter(({ type }) => type === 'message.status').map(({ message }: Json) => message.state);
+  const states = socket.events
+    .filter(({ type }) => type === 'message.status')
+    .map(({ message }: Json) => message.state);
   expect(states).toEqual(['queued', 'sent', 'delivered']);
   expect(sentFrom(number)).toMatchObject([{ to: CUSTOMER, body, segments: 2 }]);
 });
@@ -29,7 +38,11 @@ test('a repeated request sends once, and a burst keeps its order', async () => {
   expect(new Set(repeats.map(({ id }) => id)).size).toBe(1);
   for (let index = 1; index < 9; index++) await text(String(index));
   await reaches(await text('9'), 'delivered');
-  expect(sentFrom(number).map(({ body }) => body).join('')).toBe('0123456789');
+  expect(
+    sentFrom(number)
+      .map(({ body }) => body)
+      .join(''),
+  ).toBe('0123456789');
 });
 
 test('a failed text says why, and is retried once however often Retry is pressed', async () => {
@@ -50,8 +63,15 @@ test('an inbound text is joined, matched, unread until read, and notified to ass
   const socket = await agent.connect();
   const body = '😀'.repeat(80);
   await smsc().send({ from: CUSTOMER, to: number.e164, body });
-  expect((await socket.next('message.notice')).notice).toMatchObject({ title: 'Customer A', path: `/app/messages/${number.id}/%2B442079460958` });
-  const thread = { contactName: 'Customer A', unread: 1, last: { body, segments: 3, state: 'received', contactId: contact.id } };
+  expect((await socket.next('message.notice')).notice).toMatchObject({
+    title: 'Customer A',
+    path: `/app/messages/${number.id}/%2B442079460958`,
+  });
+  const thread = {
+    contactName: 'Customer A',
+    unread: 1,
+    last: { body, segments: 3, state: 'received', contactId: contact.id },
+  };
   expect((await agent.get('/threads')).items).toMatchObject([thread]);
   expect(await agent.get('/threads/summary')).toEqual({ unread: 1, link: 'up' });
   await manager.post('/threads/read', { numberId: number.id, remote: CUSTOMER });
@@ -82,7 +102,8 @@ test('bad texts are refused with their cause, and nothing is stored', async () =
   const { admin, number, bodies } = await textingTeam(server);
   const mute = await buyNumber(admin, { sms: false, type: 'tollfree' });
   const codeFor = async (change: object) =>
-    (await admin.send('POST', '/messages', { numberId: number.id, remote: CUSTOMER, body: 'Hello', ...change })).body.error.code;
+    (await admin.send('POST', '/messages', { numberId: number.id, remote: CUSTOMER, body: 'Hello', ...change })).body
+      .error.code;
   expect(await codeFor({ body: ' ' })).toBe('invalid_input');
   expect(await codeFor({ body: 'a'.repeat(1531) })).toBe('invalid_input');
   expect(await codeFor({ remote: '123' })).toBe('invalid_input');
@@ -104,12 +125,17 @@ test('only assignees, Managers and Admins of the workspace see a text', async ()
   const { agents, manager, number, text } = await textingTeam(server);
   const { id } = await text('Private');
   expect((await manager.get('/messages')).items).toHaveLength(1);
-  for (const [outsider, status] of [[agents[1]!, 403], [(await server.team()).admin, 404]] as const) {
+  for (const [outsider, status] of [
+    [agents[1]!, 403],
+    [(await server.team()).admin, 404],
+  ] as const) {
     expect((await outsider.get(`/messages?numberId=${number.id}`)).items).toEqual([]);
     expect((await outsider.get('/threads')).items).toEqual([]);
     expect((await outsider.send('GET', `/messages/${id}`)).status).toBe(status);
     expect((await outsider.send('POST', `/messages/${id}/retry`)).status).toBe(status);
-    expect((await outsider.send('POST', '/messages', { numberId: number.id, remote: CUSTOMER, body: 'x' })).status).toBe(status);
+    expect(
+      (await outsider.send('POST', '/messages', { numberId: number.id, remote: CUSTOMER, body: 'x' })).status,
+    ).toBe(status);
   }
 });
 
@@ -118,7 +144,7 @@ test('threads and messages page without gaps', async () => {
   for (const digit of '12345') await text(digit, { remote: `+44207946095${digit}` });
   for (const path of ['/threads', '/messages']) {
     let seen = '';
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = await agent.get(`${path}?limit=2&cursor=${cursor}`);
       seen += page.items.map(({ remote }: Json) => remote.at(-1)).join('');
       cursor = page.next;
@@ -142,9 +168,11 @@ test('a member who chose it gets one text for each forwarded or missed call', as
   await expect.poll(() => sentFrom(number)).toHaveLength(1);
   await server.callLog.store([forwarded]);
   await server.callLog.store([missedCall(team)]);
-  await expect.poll(() => sentFrom(number)).toMatchObject([
-    { to: own, body: expect.stringMatching(/^Call from a withheld number to \+44/) },
-    { to: own, body: expect.stringContaining(`Missed call from Customer A, ${CUSTOMER},`) },
-  ]);
+  await expect
+    .poll(() => sentFrom(number))
+    .toMatchObject([
+      { to: own, body: expect.stringMatching(/^Call from a withheld number to \+44/) },
+      { to: own, body: expect.stringContaining(`Missed call from Customer A, ${CUSTOMER},`) },
+    ]);
   expect(await team.bodies()).toEqual([]);
 });

@@ -21,7 +21,9 @@ describeWith({ [needed]: 'libnet-smpp-perl' }, "Perl's Net::SMPP as the SMSC", (
     const server = await startTestServer({ env: { SMPP_URL: `smpp://office:s%40cret@127.0.0.1:${lines[0].port}` } });
     onTestFinished(server.close);
     const { number, text, reaches, bodies } = await textingTeam(server);
-    await expect.poll(() => lines[1]).toEqual({ bind: { system_id: 'office', password: 's@cret', interface_version: 0x34 } });
+    await expect
+      .poll(() => lines[1])
+      .toEqual({ bind: { system_id: 'office', password: 's@cret', interface_version: 0x34 } });
 
     for (const [body, coding, segments] of [
       ['@ £ _ € Ö', 0, 1],
@@ -35,7 +37,12 @@ describeWith({ [needed]: 'libnet-smpp-perl' }, "Perl's Net::SMPP as the SMSC", (
       const message = await text(body);
       await reaches(message, 'delivered');
       await expect.poll(() => lines.map(({ part }) => part.text).join('')).toBe(body);
-      const part = { data_coding: coding, source_addr: number.e164.slice(1), destination_addr: CUSTOMER.slice(1), dest_addr_ton: 1 };
+      const part = {
+        data_coding: coding,
+        source_addr: number.e164.slice(1),
+        destination_addr: CUSTOMER.slice(1),
+        dest_addr_ton: 1,
+      };
       expect(lines).toMatchObject(Array(segments).fill({ part }));
       expect(message.segments).toBe(segments);
       await expect.poll(async () => (await bodies()).slice(-2)).toEqual([body, body]);

@@ -4,7 +4,13 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 import { expect } from 'vitest';
 import { addressOf } from '@/server/carrier/smpp/parts';
-import { Command, readShortMessage, type ShortMessage, writeFields, writeShortMessage } from '@/server/carrier/smpp/pdu';
+import {
+  Command,
+  readShortMessage,
+  type ShortMessage,
+  writeFields,
+  writeShortMessage,
+} from '@/server/carrier/smpp/pdu';
 import { type Answer, openSession, type Session } from '@/server/carrier/smpp/session';
 import type { CallFacts } from '@/server/calls/contract';
 import type { ApiClient, Json, TestServer } from '@/tests/support/server';
@@ -29,7 +35,8 @@ export async function textingTeam(server: TestServer) {
     ...team,
     number,
     current,
-    text: (body: string, more = {}) => team.agent.post('/messages', { numberId: number.id, remote: CUSTOMER, body, ...more }),
+    text: (body: string, more = {}) =>
+      team.agent.post('/messages', { numberId: number.id, remote: CUSTOMER, body, ...more }),
     reaches: (message: Json, state: string) => expect.poll(async () => (await current(message)).state).toBe(state),
     bodies: async () => (await team.agent.get('/messages?limit=200')).items.map(({ body }: Json) => body).reverse(),
   };
@@ -47,7 +54,12 @@ export function missedCall({ workspace, number, agent }: Awaited<ReturnType<type
 
 export const accepted = (id: string): Answer => ({ status: 0, body: writeFields(id) });
 
-export const shortMessage = (from: string, to: string, data: Buffer, more: Partial<ShortMessage> = {}): ShortMessage => ({
+export const shortMessage = (
+  from: string,
+  to: string,
+  data: Buffer,
+  more: Partial<ShortMessage> = {},
+): ShortMessage => ({
   ...{ from: addressOf(from), to: addressOf(to), data },
   ...{ esmClass: 0, wantsReceipt: false, coding: 0, options: new Map(), ...more },
 });
@@ -61,7 +73,10 @@ export async function scriptedSmsc() {
       async onRequest({ command, body }) {
         if (command === Command.bindTransceiver) {
           if (!smsc.open) return { status: 0x0d };
-          links.set(socket.on('close', () => links.delete(socket)), session);
+          links.set(
+            socket.on('close', () => links.delete(socket)),
+            session,
+          );
           return accepted('test');
         }
         smsc.submitted.push(readShortMessage(body));
@@ -83,7 +98,10 @@ export async function scriptedSmsc() {
       return (await [...links.values()][link]!.request(Command.deliver, body)).status;
     },
     receipt: (id: string, stat = 'DELIVRD', link = 0): Promise<number> =>
-      smsc.deliver(shortMessage(CUSTOMER, '', Buffer.from(`id:${id} sub:001 stat:${stat} err:000 text:`), { esmClass: 4 }), link),
+      smsc.deliver(
+        shortMessage(CUSTOMER, '', Buffer.from(`id:${id} sub:001 stat:${stat} err:000 text:`), { esmClass: 4 }),
+        link,
+      ),
     drop() {
       for (const socket of links.keys()) socket.destroy();
       links.clear();

@@ -22,12 +22,12 @@ test.each([
   expect(splitText(character.repeat(times)).segments).toHaveLength(segments);
 });
 
-test.each([
-  ['a'.repeat(152), '€'],
-  ...['😀', '👩‍👩‍👧', '🇬🇧', '👍🏽'].map((emoji) => ['ж'.repeat(66), emoji]),
-])('a symbol at the cut moves whole to the next segment (%#)', (lead, symbol) => {
-  expect(splitText(`${lead}${symbol}0123456789`).segments).toEqual([lead, `${symbol}0123456789`]);
-});
+test.each([['a'.repeat(152), '€'], ...['😀', '👩‍👩‍👧', '🇬🇧', '👍🏽'].map((emoji) => ['ж'.repeat(66), emoji])])(
+  'a symbol at the cut moves whole to the next segment (%#)',
+  (lead, symbol) => {
+    expect(splitText(`${lead}${symbol}0123456789`).segments).toEqual([lead, `${symbol}0123456789`]);
+  },
+);
 
 test('both limits apply, and say which was passed', () => {
   expect(GSM_ALPHABET).toHaveLength(128);
@@ -44,14 +44,20 @@ test('pasted accents and line ends stay in GSM-7', () => {
 
 test('any text fits its parts, equals the counter, and comes back from the wire in any order', () => {
   const gsm = fc.constantFrom(...GSM_ALPHABET.replace('\x1b', ''), ...GSM_EXTENSION.keys());
-  const bodies = fc.oneof(...[gsm, 'grapheme' as const, 'binary' as const].map((unit) => fc.string({ unit, minLength: 1, maxLength: 400, size: 'max' })));
+  const bodies = fc.oneof(
+    ...[gsm, 'grapheme' as const, 'binary' as const].map((unit) =>
+      fc.string({ unit, minLength: 1, maxLength: 400, size: 'max' }),
+    ),
+  );
   fc.assert(
     fc.property(bodies, (body) => {
       fc.pre(!/\0|^\ufeff/.test(body));
       const parts = partsOf({ from: '+442079460100', to: '+442079460958', body }, 7, true);
       expect(parts.length).toBe(splitText(body).segments.length);
       // A header of six octets takes the room of seven septets.
-      expect(parts.every(({ data, coding }) => data.length <= (coding ? 140 : parts.length > 1 ? 159 : 160))).toBe(true);
+      expect(parts.every(({ data, coding }) => data.length <= (coding ? 140 : parts.length > 1 ? 159 : 160))).toBe(
+        true,
+      );
       expect(joinParts(parts.map((part) => readPart(readShortMessage(writeShortMessage(part)))).reverse())).toBe(body);
     }),
     { seed: 1, numRuns: RUNS },

@@ -6,34 +6,67 @@ import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { openSmppLink } from '@/server/carrier/smpp/link';
 import { joinParts, partsOf, readPart } from '@/server/carrier/smpp/parts';
-import { Command, MalformedPduError, readShortMessage, Tag, writePdu, writeShortMessage } from '@/server/carrier/smpp/pdu';
+import {
+  Command,
+  MalformedPduError,
+  readShortMessage,
+  Tag,
+  writePdu,
+  writeShortMessage,
+} from '@/server/carrier/smpp/pdu';
 import { readReceipt } from '@/server/carrier/smpp/receipt';
 import { remoteOf } from '@/server/messages/inbound';
 import { CUSTOMER, RUNS, shortMessage } from './rig';
 
-const receipt = (text: string, options = new Map()) => shortMessage(CUSTOMER, '', Buffer.from(text), { esmClass: 4, options });
+const receipt = (text: string, options = new Map()) =>
+  shortMessage(CUSTOMER, '', Buffer.from(text), { esmClass: 4, options });
 const samples = [
-  ...['Hello @ £', 'ж'.repeat(80), '€'.repeat(90)].flatMap((body) => partsOf({ from: CUSTOMER, to: CUSTOMER, body }, 1, false)),
+  ...['Hello @ £', 'ж'.repeat(80), '€'.repeat(90)].flatMap((body) =>
+    partsOf({ from: CUSTOMER, to: CUSTOMER, body }, 1, false),
+  ),
   receipt('id:0012ab sub:001 dlvrd:001 stat:DELIVRD err:000 text:Hello'),
-  receipt('', new Map([[Tag.receiptedId, Buffer.from('99\0')], [Tag.messageState, Buffer.of(5)]])),
-  shortMessage(CUSTOMER, CUSTOMER, Buffer.of(), { options: new Map([[Tag.payload, Buffer.from('long')], [Tag.partTotal, Buffer.of(2)], [Tag.partPosition, Buffer.of(1)]]) }),
+  receipt(
+    '',
+    new Map([
+      [Tag.receiptedId, Buffer.from('99\0')],
+      [Tag.messageState, Buffer.of(5)],
+    ]),
+  ),
+  shortMessage(CUSTOMER, CUSTOMER, Buffer.of(), {
+    options: new Map([
+      [Tag.payload, Buffer.from('long')],
+      [Tag.partTotal, Buffer.of(2)],
+      [Tag.partPosition, Buffer.of(1)],
+    ]),
+  }),
 ].map(writeShortMessage);
 
 const damaged = fc
-  .tuple(fc.constantFrom(...samples), fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 6 }), fc.option(fc.nat(200), { freq: 2 }))
+  .tuple(
+    fc.constantFrom(...samples),
+    fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 6 }),
+    fc.option(fc.nat(200), { freq: 2 }),
+  )
   .map(([sample, edits, cut]) => {
     const bytes = Buffer.from(sample);
     for (const [at, value] of edits) bytes[at % bytes.length] = value;
     return bytes.subarray(0, cut ?? undefined);
   });
-const bodies = fc.oneof({ arbitrary: damaged, weight: 4 }, fc.uint8Array({ maxLength: 80, size: 'max' }).map((bytes) => Buffer.from(bytes)));
+const bodies = fc.oneof(
+  { arbitrary: damaged, weight: 4 },
+  fc.uint8Array({ maxLength: 80, size: 'max' }).map((bytes) => Buffer.from(bytes)),
+);
 
 test('any packet body is refused as malformed, or gives text that the database can hold', () => {
   fc.assert(
     fc.property(bodies, (body) => {
       try {
         const message = readShortMessage(body);
-        const texts = [remoteOf(message.from, 'GB'), ...(readReceipt(message)?.carrierIds ?? []), joinParts([readPart(message)])];
+        const texts = [
+          remoteOf(message.from, 'GB'),
+          ...(readReceipt(message)?.carrierIds ?? []),
+          joinParts([readPart(message)]),
+        ];
         return !/[\0\p{Surrogate}]/u.test(texts.join(' '));
       } catch (error) {
         if (error instanceof MalformedPduError) return true;
@@ -68,11 +101,13 @@ test.each([
 async function linkTo(behave: (socket: Socket) => void, enquireMs = 60_000) {
   const binds: Buffer[] = [];
   const server = createServer((socket) => {
-    socket.on('error', () => {}).once('data', (bind) => {
-      socket.write(writePdu({ command: 0x80000009, status: 0, sequence: bind.readUInt32BE(12), body: Buffer.of(0) }));
-      binds.push(bind);
-      behave(socket);
-    });
+    socket
+      .on('error', () => {})
+      .once('data', (bind) => {
+        socket.write(writePdu({ command: 0x80000009, status: 0, sequence: bind.readUInt32BE(12), body: Buffer.of(0) }));
+        binds.push(bind);
+        behave(socket);
+      });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const link = openSmppLink({
@@ -93,11 +128,17 @@ test('every delivery is answered once, however the stream is cut', async () => {
   const binds = await linkTo(async (socket) => {
     let unread = Buffer.of();
     socket.on('data', (chunk) => {
-      for (unread = Buffer.concat([unread, chunk]); unread.length >= 16 && unread.length >= unread.readUInt32BE(); unread = unread.subarray(unread.readUInt32BE())) {
+      for (
+        unread = Buffer.concat([unread, chunk]);
+        unread.length >= 16 && unread.length >= unread.readUInt32BE();
+        unread = unread.subarray(unread.readUInt32BE())
+      ) {
         answered.push(unread.readUInt32BE(12));
       }
     });
-    const stream = Buffer.concat(sent.map((body, sequence) => writePdu({ command: Command.deliver, status: 0, sequence, body })));
+    const stream = Buffer.concat(
+      sent.map((body, sequence) => writePdu({ command: Command.deliver, status: 0, sequence, body })),
+    );
     for (let at = 0, size = 1; at < stream.length; at += size, size = ((size * 31) % 997) + 1) {
       await new Promise((done) => socket.write(stream.subarray(at, at + size), () => setImmediate(done)));
     }
@@ -111,7 +152,10 @@ test.each([
   ['goes silent', () => {}],
   ['sends an impossible length', (socket: Socket) => socket.write(Buffer.of(0, 0, 0, 1))],
   ['answers in HTTP', (socket: Socket) => socket.write('HTTP/1.1 400 Bad Request\r\n\r\n')],
-  ['unbinds', (socket: Socket) => socket.write(writePdu({ command: Command.unbind, status: 0, sequence: 1, body: Buffer.of() }))],
+  [
+    'unbinds',
+    (socket: Socket) => socket.write(writePdu({ command: Command.unbind, status: 0, sequence: 1, body: Buffer.of() })),
+  ],
 ])('binds again when the SMSC %s', async (_, behave) => {
   const binds = await linkTo(behave, 50);
   await expect.poll(() => binds.length).toBeGreaterThan(1);

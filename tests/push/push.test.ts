@@ -4,6 +4,7 @@ import { poster, PrivateAddressError } from '@/server/http/outgoing';
 import { checkPush } from '@/server/push/check';
 import { readSettings } from '@/server/settings';
 import { CUSTOMER, missedCall, textingTeam } from '@/tests/messages/rig';
+import { outsidePhone } from '@/tests/support/outside-phone';
 import { describeWith } from '@/tests/support/programs';
 import { type Json, startTestServer } from '@/tests/support/server';
 import { BUNDLE, startPushServices } from './stand-ins';
@@ -14,7 +15,9 @@ const ANDROID = { service: 'fcm', token: 'android' };
 
 async function setUp({ configured = true } = {}) {
   const services = await startPushServices();
-  const server = await startTestServer(configured ? { env: services.env, pushReach: { allowPrivate: true, ca: services.ca } } : {});
+  const server = await startTestServer(
+    configured ? { env: services.env, pushReach: { allowPrivate: true, ca: services.ca } } : {},
+  );
   onTestFinished(server.close);
   const team = await textingTeam(server);
   const { agent, workspace, number } = team;
@@ -26,7 +29,13 @@ async function setUp({ configured = true } = {}) {
   }
   function ring(): Json {
     const expiresAt = new Date(Date.now() + 20_000).toISOString();
-    const live: Json = { id: randomUUID(), kind: 'outside', remote: CUSTOMER, number, ring: { reason: 'incoming', expiresAt } };
+    const live: Json = {
+      id: randomUUID(),
+      kind: 'outside',
+      remote: CUSTOMER,
+      number,
+      ring: { reason: 'incoming', expiresAt },
+    };
     server.push.waker.ring(workspace.id, agent.id, live);
     return live;
   }
@@ -40,24 +49,42 @@ describeWith({ openssl: 'openssl' }, 'push', () => {
     await admin.patch(`/numbers/${number.id}`, { label: 'Sales' });
     await agent.post('/contacts', { name: 'Customer A', phones: [CUSTOMER] });
     for (const address of [IPHONE, ANDROID, browser]) await device(address);
-    const caller = await OUTSIDE;
+    const caller = await outsidePhone(server.sandbox!, CUSTOMER).dial(number.e164);
     await counts({ sent: 3 });
 
     const [voip, android, web] = [VOIP, 'android', 'browser'].map((handle) => services.to(handle)[0]!);
     const callId = (await agent.get('/calls')).items[0].id;
-    expect(voip!.headers).toMatchObject({ 'apns-push-type': 'voip', 'apns-topic': `${BUNDLE}.voip`, 'apns-priority': '10', 'apns-expiration': '0' });
-    expect(voip!.payload.incomingCall).toMatchObject({ eventId: expect.stringMatching(/^[\da-f-]{36}$/), serverCallId: callId, hasVideo: false });
+    expect(voip!.headers).toMatchObject({
+      'apns-push-type': 'voip',
+      'apns-topic': `${BUNDLE}.voip`,
+      'apns-priority': '10',
+      'apns-expiration': '0',
+    });
+    expect(voip!.payload.incomingCall).toMatchObject({
+      eventId: expect.stringMatching(/^[\da-f-]{36}$/),
+      serverCallId: callId,
+      hasVideo: false,
+    });
     expect(voip!.payload.incomingCall.caller).toEqual({ id: CUSTOMER, displayName: 'Customer A · Sales' });
-    expect(android!.payload).toEqual({ messageType: 'incomingCall', incomingCall: JSON.stringify(voip!.payload.incomingCall) });
+    expect(android!.payload).toEqual({
+      messageType: 'incomingCall',
+      incomingCall: JSON.stringify(voip!.payload.incomingCall),
+    });
     expect(android!.android.priority).toBe('HIGH');
     expect(web!.payload).toMatchObject({ type: 'ring', callId, title: 'Customer A', body: 'Incoming call · Sales' });
-    for (const ttl of [parseInt(android!.android.ttl), Number(web!.headers.ttl)]) expect(ttl).toSatisfy((sec: number) => sec > 0 && sec <= 60);
+    for (const ttl of [parseInt(android!.android.ttl), Number(web!.headers.ttl)])
+      expect(ttl).toSatisfy((sec: number) => sec > 0 && sec <= 60);
 
     await caller.hangUp();
     await counts({ sent: 7, failed: 0 });
     expect(services.to(VOIP)).toHaveLength(1);
-    expect(services.to(ALERT)[0]!.payload).toMatchObject({ aps: { alert: { title: 'Missed call' } }, body: { path: `/app/calls/${callId}` } });
-    expect(services.to('android').map(({ payload }) => payload.body)).toContain(JSON.stringify({ type: 'ring_over', callId }));
+    expect(services.to(ALERT)[0]!.payload).toMatchObject({
+      aps: { alert: { title: 'Missed call' } },
+      body: { path: `/app/calls/${callId}` },
+    });
+    expect(services.to('android').map(({ payload }) => payload.body)).toContain(
+      JSON.stringify({ type: 'ring_over', callId }),
+    );
     expect(services.to('browser')[1]!.payload).toMatchObject({ type: 'missed_call', tag: web!.payload.tag });
   });
 
@@ -143,7 +170,8 @@ describeWith({ openssl: 'openssl' }, 'push', () => {
 
   test('a Web Push endpoint on loopback is refused, and so are bad keys and strangers', async () => {
     const { services, server, browser, agent } = await setUp({ configured: false });
-    const refusal = async (address: object) => Object.keys((await agent.send('PUT', '/push/address', address)).body.error.fields);
+    const refusal = async (address: object) =>
+      Object.keys((await agent.send('PUT', '/push/address', address)).body.error.fields);
     expect(await refusal(browser)).toEqual(['endpoint']);
     expect(await refusal({ ...browser, keys: { ...browser.keys, p256dh: 'AAAA' } })).toEqual(['keys']);
     expect(await refusal({ ...IPHONE, voipToken: '../x' })).toEqual(['voipToken']);

@@ -30,7 +30,9 @@ export async function startPushServices() {
   async function apns(to: string, version: string, headers: IncomingHttpHeaders, body: Buffer): Promise<Reply> {
     const voip = headers['apns-push-type'] === 'voip';
     const rules = { algorithms: ['ES256'], issuer: 'TEAM123456', maxTokenAge: '1h' };
-    const token = await jwtVerify(String(headers.authorization).replace('bearer ', ''), apple.publicKey, rules).catch(() => null);
+    const token = await jwtVerify(String(headers.authorization).replace('bearer ', ''), apple.publicKey, rules).catch(
+      () => null,
+    );
     if (version !== '2.0') return [505];
     if (token?.protectedHeader.kid !== 'KEY1234567') return [403, { reason: 'InvalidProviderToken' }];
     if (!voip && headers['apns-push-type'] !== 'alert') return [400, { reason: 'InvalidPushType' }];
@@ -45,10 +47,17 @@ export async function startPushServices() {
   }
 
   async function googleToken(form: URLSearchParams): Promise<Reply> {
-    const rules = { algorithms: ['RS256'], issuer: 'push@example.com', audience: `${origin}/token`, requiredClaims: ['iat', 'exp'] };
+    const rules = {
+      algorithms: ['RS256'],
+      issuer: 'push@example.com',
+      audience: `${origin}/token`,
+      requiredClaims: ['iat', 'exp'],
+    };
     const claims = (await jwtVerify(form.get('assertion')!, google.publicKey, rules).catch(() => null))?.payload;
-    const good = claims?.scope === 'https://www.googleapis.com/auth/firebase.messaging' && claims.exp! - claims.iat! <= 3600;
-    if (!good || form.get('grant_type') !== 'urn:ietf:params:oauth:grant-type:jwt-bearer') return [400, { error: 'invalid_grant' }];
+    const good =
+      claims?.scope === 'https://www.googleapis.com/auth/firebase.messaging' && claims.exp! - claims.iat! <= 3600;
+    if (!good || form.get('grant_type') !== 'urn:ietf:params:oauth:grant-type:jwt-bearer')
+      return [400, { error: 'invalid_grant' }];
     const access_token = randomBytes(8).toString('hex');
     accessTokens.add(`Bearer ${access_token}`);
     return [200, { access_token, token_type: 'Bearer', expires_in: 3599 }];
@@ -56,7 +65,8 @@ export async function startPushServices() {
 
   function fcm(headers: IncomingHttpHeaders, { token, data, android }: Json): Reply {
     const error = (code: number, errorCode: string): Reply => [code, { error: { code, details: [{ errorCode }] } }];
-    const badEntry = ([name, value]: [string, unknown]) => typeof value !== 'string' || /^(from$|message_type$|google|gcm)/.test(name);
+    const badEntry = ([name, value]: [string, unknown]) =>
+      typeof value !== 'string' || /^(from$|message_type$|google|gcm)/.test(name);
     if (!accessTokens.has(headers.authorization!)) return error(401, 'UNAUTHENTICATED');
     if (Object.entries(data).some(badEntry) || !/^\d+s$/.test(android.ttl)) return error(400, 'INVALID_ARGUMENT');
     if (Buffer.byteLength(JSON.stringify(data)) > 4096) return error(400, 'INVALID_ARGUMENT');
@@ -71,7 +81,11 @@ export async function startPushServices() {
     const point = Buffer.from(vapidKey, 'base64url');
     const [x, y] = [point.subarray(1, 33), point.subarray(33)].map((half) => half.toString('base64url'));
     const signer = createPublicKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y } });
-    if (offered !== vapidKey || (await fails(jwtVerify(jwt, signer, { audience: origin, requiredClaims: ['sub', 'exp'] })))) return [403];
+    if (
+      offered !== vapidKey ||
+      (await fails(jwtVerify(jwt, signer, { audience: origin, requiredClaims: ['sub', 'exp'] })))
+    )
+      return [403];
     if (!/^\d+$/.test(String(headers.ttl)) || !/^[\w-]{1,32}$/.test(String(headers.topic))) return [400];
     if (headers['content-encoding'] !== 'aes128gcm' || body.length > 4096) return [413];
     if (gone.has(to)) return [410];
@@ -80,8 +94,11 @@ export async function startPushServices() {
     const [salt, sender] = [body.subarray(0, 16), body.subarray(21, 86)];
     const info = Buffer.concat([Buffer.from('WebPush: info\0'), pair.getPublicKey(), sender]);
     const material = Buffer.from(hkdfSync('sha256', pair.computeSecret(sender), auth, info, 32));
-    const derive = (name: string, size: number) => Buffer.from(hkdfSync('sha256', material, salt, `Content-Encoding: ${name}\0`, size));
-    const decipher = createDecipheriv('aes-128-gcm', derive('aes128gcm', 16), derive('nonce', 12)).setAuthTag(body.subarray(-16));
+    const derive = (name: string, size: number) =>
+      Buffer.from(hkdfSync('sha256', material, salt, `Content-Encoding: ${name}\0`, size));
+    const decipher = createDecipheriv('aes-128-gcm', derive('aes128gcm', 16), derive('nonce', 12)).setAuthTag(
+      body.subarray(-16),
+    );
     const plain = Buffer.concat([decipher.update(body.subarray(86, -16)), decipher.final()]);
     received.push({ to, headers, payload: JSON.parse(String(plain.subarray(0, plain.lastIndexOf(2)))) });
     return [201];
@@ -110,7 +127,12 @@ export async function startPushServices() {
   const folder = scratchFolder('push');
   const file = (name: string, content: string) => (writeFileSync(join(folder, name), content), join(folder, name));
   const pem = ({ privateKey }: typeof apple) => String(privateKey.export({ type: 'pkcs8', format: 'pem' }));
-  const account = { project_id: 'example', client_email: 'push@example.com', private_key: pem(google), token_uri: `${origin}/token` };
+  const account = {
+    project_id: 'example',
+    client_email: 'push@example.com',
+    private_key: pem(google),
+    token_uri: `${origin}/token`,
+  };
 
   return {
     ...{ ca: cert, origin, gone, scripted, accessTokens, dropConnections },

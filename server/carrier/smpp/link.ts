@@ -55,7 +55,15 @@ function dial({ protocol, hostname, port }: URL): Socket {
 }
 
 function bind(session: Session, { username, password, searchParams }: URL): Promise<void> {
-  const fields = writeFields(unescape(username), unescape(password), searchParams.get('system_type') ?? '', VERSION, 0, 0, '');
+  const fields = writeFields(
+    unescape(username),
+    unescape(password),
+    searchParams.get('system_type') ?? '',
+    VERSION,
+    0,
+    0,
+    '',
+  );
   return session.request(Command.bindTransceiver, fields).then(({ status }) => {
     if (status !== Status.ok) throw new Error(reasonFor(status));
   });

@@ -81,7 +81,11 @@ export const readPdu = (bytes: Buffer): Pdu => ({
 export const writeFields = (...fields: (string | number | Buffer)[]): Buffer =>
   Buffer.concat(
     fields.map((field) =>
-      typeof field === 'string' ? Buffer.from(`${field}\0`, 'latin1') : typeof field === 'number' ? Buffer.of(field) : field,
+      typeof field === 'string'
+        ? Buffer.from(`${field}\0`, 'latin1')
+        : typeof field === 'number'
+          ? Buffer.of(field)
+          : field,
     ),
   );
 
@@ -136,5 +140,13 @@ export function readShortMessage(body: Buffer): ShortMessage {
   const data = reader.bytes(reader.octet());
   const options = new Map<number, Buffer>();
   while (reader.left >= 4) options.set(reader.bytes(2).readUInt16BE(), reader.bytes(reader.bytes(2).readUInt16BE()));
-  return { from, to, esmClass, wantsReceipt, coding, data: data.length ? data : (options.get(Tag.payload) ?? data), options };
+  return {
+    from,
+    to,
+    esmClass,
+    wantsReceipt,
+    coding,
+    data: data.length ? data : (options.get(Tag.payload) ?? data),
+    options,
+  };
 }

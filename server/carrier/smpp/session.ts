@@ -77,7 +77,8 @@ export function openSession(socket: Socket, { answerWithinMs, onRequest, onError
     while (unread.length >= 4) {
       const length = unread.readUInt32BE();
       // The start of the next packet can't be found again.
-      if (length < HEADER_BYTES || length > MAX_PDU_BYTES) return void socket.destroy(new Error('The peer is not speaking SMPP'));
+      if (length < HEADER_BYTES || length > MAX_PDU_BYTES)
+        return void socket.destroy(new Error('The peer is not speaking SMPP'));
       if (unread.length < length) return;
       receive(readPdu(unread.subarray(0, length)));
       unread = unread.subarray(length);
