@@ -299,6 +299,7 @@ CREATE INDEX "messages_queued" ON "messages" USING btree ("created_at") WHERE "m
 CREATE UNIQUE INDEX "messages_once" ON "messages" USING btree ("member_id","key");--> statement-breakpoint
 CREATE INDEX "receipts_by_carrier_id" ON "receipts" USING gin ("carrier_ids");--> statement-breakpoint
 CREATE INDEX "sent_parts_by_carrier_id" ON "sent_parts" USING btree ("carrier_id");--> statement-breakpoint
+CREATE INDEX "sent_parts_by_time" ON "sent_parts" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "threads_by_time" ON "threads" USING btree ("workspace_id","last_at","last_message_id");--> statement-breakpoint
 CREATE INDEX "threads_unread" ON "threads" USING btree ("workspace_id") WHERE "threads"."unread" > 0;--> statement-breakpoint
 CREATE INDEX "threads_opted_out" ON "threads" USING btree ("workspace_id","remote") WHERE "threads"."opted_out";--> statement-breakpoint
