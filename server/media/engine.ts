@@ -18,7 +18,9 @@ export interface MediaOptions extends ProcessOptions {
 
 const CALLS_PER_CORE = 150;
 const CALLS_PER_PROCESS = 200;
-/** Past this share of its limit a process gets a sibling, and a server starts no more Opus. */
+/** Calls never move, so the next process starts well before the others are full. */
+const CALLS_BEFORE_SPREADING = 100;
+/** Past this share of its capacity a server starts no more Opus. */
 const BUSY = 0.75;
 
 /** IPv4 before IPv6, and loopback last: a browser tries them in order, and an ordinary one never uses loopback. */
@@ -70,7 +72,7 @@ export async function startMedia({ rtpPorts, capacity, log, ...processOptions }:
   /** The least loaded, where one that is still starting counts as busy. */
   function chooseChild(): MediaChild {
     const cost = (child: MediaChild) => child.load + (child.ready ? 0 : CALLS_PER_PROCESS);
-    const isBusy = children.every((child) => child.load >= BUSY * CALLS_PER_PROCESS);
+    const isBusy = children.every((child) => child.load >= CALLS_BEFORE_SPREADING);
     if (isBusy && children.length * CALLS_PER_PROCESS < capacity) void addChild();
     return children.reduce((best, child) => (cost(child) < cost(best) ? child : best));
   }

@@ -31,6 +31,19 @@ describe('bridging', () => {
     expect(new Set(caller.received.map((packet) => packet.fromPort))).toEqual(new Set([caller.target]));
   });
 
+  test('the packet that raises `flowing` is itself passed on by the plan that follows', async () => {
+    // It is passed on only while fresh, so a busy machine may need another try.
+    const attempt = async () => {
+      const call = openCall(engine, () => call.room.apply(plan({ caller: leg('agent') })));
+      const [caller, agent] = await Promise.all([call.phone('caller'), call.phone('agent')]);
+      await receivesMore(caller, 2);
+      agent.send({ payload: Buffer.alloc(160, 42) });
+      await receivesMore(caller, 10);
+      return caller.received.filter((packet) => packet.payload[0] === 42).length;
+    };
+    await expect.poll(attempt).toBe(1);
+  });
+
   test('audio passes after 20 holds, a transfer and a wrap of the sender’s numbers, in one stream', async () => {
     const call = openCall(engine);
     const caller = await call.phone('caller', CALLER);

@@ -79,6 +79,23 @@ describe('a media process', () => {
     expect(engine.usage().ports).toBe(1);
   });
 
+  test('outlives sessions that are closed from either end while audio flows', async () => {
+    const engine = await ownEngine();
+    const { processIds } = engine.usage();
+    const oneCall = async (_: unknown, number: number) => {
+      const call = openCall(engine);
+      call.room.apply(plan({ app: leg('app') }));
+      const app = await call.app('app', CALLER);
+      await call.reports({ type: 'flowing' });
+      if (number % 2 === 0) app.close();
+      await call.room.close();
+      app.stop();
+    };
+    for (let round = 0; round < Number(process.env.ROUNDS ?? 5); round++)
+      await Promise.all(Array.from({ length: 10 }, oneCall));
+    expect(engine.usage()).toEqual({ rooms: 0, ports: 0, processIds });
+  });
+
   test('carries on through SIGINT and SIGTERM', async () => {
     const engine = await ownEngine();
     const call = openCall(engine);
@@ -117,7 +134,7 @@ describe('limits', () => {
 
   test('a second process starts before the first is full, and takes new calls', async () => {
     const engine = await ownEngine();
-    for (let i = 0; i < 160; i++) engine.openRoom(() => {});
+    for (let i = 0; i < 110; i++) engine.openRoom(() => {});
     expect(engine.usage().processIds).toHaveLength(2);
     const portOf = async (room: Room) => /^a=candidate:.* (\d+) typ/m.exec(await offer(room, 'g711'))![1];
     const ports = new Set<string>();

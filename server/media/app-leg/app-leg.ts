@@ -31,6 +31,7 @@ export class AppLeg extends Leg {
       this.alive(at);
       return true;
     },
+    warn: this.context.warn,
     heard: (frame) => this.heard(frame),
     ended: (session) => {
       for (const [id, each] of this.sessions) if (each === session) this.sessions.delete(id);

@@ -15,6 +15,7 @@ export interface SessionOwner {
   delivers(session: Session, at: number): boolean;
   heard(frame: Frame): void;
   ended(session: Session): void;
+  warn(message: string): void;
 }
 
 const REPORT_MS = 500;
@@ -107,8 +108,8 @@ export class Session {
     try {
       this.track.sendMessageBinary(packet);
     } catch (error) {
-      // The library closes a track on a thread of its own, and tells us later.
-      if (this.track.isOpen()) throw error;
+      // The library closes a track on a thread of its own and tells us later, which is no fault.
+      if (this.track.isOpen()) this.owner.warn(`A session could not send: ${String(error)}`);
       this.close();
     }
   }
