@@ -27,10 +27,24 @@ describe.concurrent('calls in the app', () => {
     await sleep(1000);
     caller.hangUp();
     expect((await agentApp.reaches('ended')).outcome).toMatchObject({ how: 'remote_hung_up', talked: true });
-    const call = await logged({ state: 'completed', direction: 'inbound', leg: 'app', memberId: a.id, contactId: contact.id });
+    const call = await logged({
+      state: 'completed',
+      direction: 'inbound',
+      leg: 'app',
+      memberId: a.id,
+      contactId: contact.id,
+    });
     expect(call.durationSec).toBe(Math.round((Date.parse(call.endedAt) - Date.parse(call.answeredAt)) / 1000));
     expect(call.durationSec).toBeGreaterThanOrEqual(1);
-    expect(call.timeline.map(({ type }) => type)).toEqual(['started', 'rung', 'acknowledged', 'answered', 'connected', 'leg_ended', 'ended']);
+    expect(call.timeline.map(({ type }) => type)).toEqual([
+      'started',
+      'rung',
+      'acknowledged',
+      'answered',
+      'connected',
+      'leg_ended',
+      'ended',
+    ]);
     expect((await a.get('/me')).status).toBe('available');
   });
 
@@ -50,7 +64,11 @@ describe.concurrent('calls in the app', () => {
     await agentApp.hangUp();
     await agentApp.act('hangup');
     expect(await callee.ended()).toBe('hung_up');
-    expect(await a.get(`/calls/${id}`)).toMatchObject({ state: 'completed', direction: 'outbound', remote: customer.number });
+    expect(await a.get(`/calls/${id}`)).toMatchObject({
+      state: 'completed',
+      direction: 'outbound',
+      remote: customer.number,
+    });
   });
 
   test('mute and hold are heard as such, and audio returns after 20 hold cycles', async (context) => {
@@ -210,7 +228,8 @@ describe.concurrent('calls in the app', () => {
 
   test('bad requests are refused with their cause, and Admins hear of an emergency number', async (context) => {
     const { a, b, admin, number, talking } = await open(context);
-    const refusal = async (member, body) => (await member.send('POST', '/calls', { numberId: number.id, ...body })).body.error.code;
+    const refusal = async (member, body) =>
+      (await member.send('POST', '/calls', { numberId: number.id, ...body })).body.error.code;
     const watching = await admin.connect();
     expect(await refusal(a, { remote: '12' })).toBe('invalid_input');
     expect(await refusal(b, { remote: '+449098790000' })).toBe('destination_blocked');

@@ -1,50 +1,36 @@
 // A workspace with a number, open apps and outside phones, on one server that the file's tests share.
-import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { freshNumber, outsidePhone } from '../support/outside-phone';
 import { startTestServer } from '../support/server';
 import { buyNumber, openApp } from '../support/test-app';
 import { TONES } from '../support/tone';
 
-/** Runs in real time, which audio needs, and can skip ahead over a wait. */
-export function skippingClock() {
-  let skipped = 0;
-  const timers = new Set<{ at: number; run: () => void; handle?: NodeJS.Timeout }>();
-  const now = () => Date.now() + skipped;
-  function arm(timer) {
-    clearTimeout(timer.handle);
-    timer.handle = setTimeout(() => timers.delete(timer) && timer.run(), timer.at - now());
-  }
-  return {
-    now,
-    after(ms, run) {
-      const timer = { at: now() + ms, run, handle: undefined };
-      timers.add(timer);
-      arm(timer);
-      return () => void (timers.delete(timer), clearTimeout(timer.handle));
-    },
-    skip(seconds) {
-      skipped += seconds * 1000;
-      timers.forEach(arm);
-    },
-  };
-}
+/** `expect.poll` can't tell which of several concurrent tests it is in. */
+export const eventually = (check, timeout = 15_000) => vi.waitFor(check, { timeout, interval: 50 });
 
-export function useServer(options = {}) {
+export function useServer(env = {}) {
   const shared = { server: null as any };
-  beforeAll(async () => void (shared.server = await startTestServer({ env: { SIP_CALLS_PER_SECOND: '1000' }, ...options })));
+  beforeAll(
+    async () => void (shared.server = await startTestServer({ env: { SIP_CALLS_PER_SECOND: '1000', ...env } })),
+  );
   afterAll(() => shared.server.close());
   return shared;
 }
+
+// Tests that run side by side would otherwise all pick the first number on offer.
+let buying: Promise<unknown> = Promise.resolve();
 
 /** Agent A is the number's only assignee, unless `settings` gives others. */
 export async function office(server, settings: any = {}, finished = onTestFinished) {
   const team = await server.team();
   const [a, b] = team.agents;
   const { both, ...rest } = settings;
-  const number = await buyNumber(team.admin, { assignees: both ? [a.id, b.id] : [a.id], ...rest });
+  const assignees = both ? [a.id, b.id] : [a.id];
+  const number: any = await (buying = buying.then(() => buyNumber(team.admin, { assignees, ...rest })));
   const closing = <Thing extends { close(): unknown }>(thing: Thing) => (finished(() => void thing.close()), thing);
   const phone = (tone = TONES.caller) => closing(outsidePhone(server, freshNumber(), { tone }));
-  const app = async (member, options = {}) => closing(await openApp(member, { tone: member === b ? TONES.colleague : TONES.agent, ...options }));
+  const app = async (member, options = {}) =>
+    closing(await openApp(member, { tone: member === b ? TONES.colleague : TONES.agent, ...options }));
 
   return {
     ...team,
@@ -59,7 +45,7 @@ export async function office(server, settings: any = {}, finished = onTestFinish
       const { code } = await member.post('/me/phone', { forwardPhone: own.number });
       const check = (await own.rings()).answer();
       await check.press(code);
-      await expect.poll(async () => (await member.get('/me')).forwardPhone).toBe(own.number);
+      await eventually(async () => expect((await member.get('/me')).forwardPhone).toBe(own.number));
       check.hangUp();
       return own;
     },
@@ -74,7 +60,7 @@ export async function office(server, settings: any = {}, finished = onTestFinish
     /** Waits until the log's newest call matches, and gives it with its timeline. */
     async logged(expected) {
       const newest = async () => (await team.admin.get('/calls')).items[0];
-      await expect.poll(newest).toMatchObject(expected);
+      await eventually(async () => expect(await newest()).toMatchObject(expected));
       return team.admin.get(`/calls/${(await newest()).id}`);
     },
   };
