@@ -19,6 +19,16 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
   Audio: screen(() => import('./call/audio-screen'), 'AudioScreen'),
 
   // Contacts, numbers and the dashboard
+  Contacts: screen(() => import('./contacts/contacts-screen'), 'ContactsScreen'),
+  ContactNew: screen(() => import('./contacts/contact-form-screen'), 'ContactNewScreen'),
+  ContactDetail: screen(() => import('./contacts/contact-detail-screen'), 'ContactDetailScreen'),
+  ContactEdit: screen(() => import('./contacts/contact-form-screen'), 'ContactEditScreen'),
+  Numbers: screen(() => import('./numbers/numbers-screen'), 'NumbersScreen'),
+  BuyNumber: screen(() => import('./numbers/buy-number-screen'), 'BuyNumberScreen'),
+  NumberSettings: screen(() => import('./numbers/number-settings-screen'), 'NumberSettingsScreen'),
+  DiallingPolicy: screen(() => import('./numbers/dialling-policy-screen'), 'DiallingPolicyScreen'),
+  Dashboard: screen(() => import('./dashboard/dashboard-screen'), 'DashboardScreen'),
+  AgentActivity: screen(() => import('./dashboard/agent-activity-screen'), 'AgentActivityScreen'),
 
   // Messages and integrations
   Messages: screen(() => import('./messages/messages-screen'), 'MessagesScreen'),
