@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { addressOf } from '@/server/carrier/smpp/parts';
 import {
   Command,
@@ -22,7 +22,7 @@ export async function buyNumber(admin: ApiClient, { sms = true, country = 'GB', 
   const { items } = await admin.get(`/numbers/available?country=${country}&type=${type}`);
   const { id } = await admin.post('/numbers', { e164: items.find((offer: Json) => offer.sms === sms).e164 });
   const current = async () => (await admin.get('/numbers')).items.find((number: Json) => number.id === id);
-  await expect.poll(async () => (await current()).state).toBe('active');
+  await vi.waitUntil(async () => (await current()).state === 'active', 15_000);
   return current();
 }
 

@@ -49,7 +49,7 @@ describeWith({ openssl: 'openssl' }, 'push', () => {
     await admin.patch(`/numbers/${number.id}`, { label: 'Sales' });
     await agent.post('/contacts', { name: 'Customer A', phones: [CUSTOMER] });
     for (const address of [IPHONE, ANDROID, browser]) await device(address);
-    const caller = await outsidePhone(server.sandbox!, CUSTOMER).dial(number.e164);
+    const caller = await outsidePhone(server, CUSTOMER).dial(number.e164);
     await counts({ sent: 3 });
 
     const [voip, android, web] = [VOIP, 'android', 'browser'].map((handle) => services.to(handle)[0]!);
