@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="UTF-8"?>
-<!-- Answers a call and waits to be hung up on. The BYE may overtake a lost ACK, and may be repeated. -->
+<!-- Answers a call and waits to be hung up on. The INVITE and BYE may be repeated, and the ACK may be lost. -->
 <scenario name="callee">
   <recv request="OPTIONS" optional="true" next="ping"/>
   <recv request="INVITE"/>
@@ -14,6 +14,7 @@
     Contact: <sip:sipp@[local_ip]:[local_port];transport=[transport]>
     Content-Length: 0
   ]]></send>
+  <label id="answer"/>
   <send retrans="500"><![CDATA[
     SIP/2.0 200 OK
     [last_Via:]
@@ -33,6 +34,7 @@
     t=0 0
     m=audio [media_port] RTP/AVP 0
   ]]></send>
+  <recv request="INVITE" optional="true" next="answer"/>
   <recv request="ACK" optional="true"/>
   <recv request="BYE" counter="Completed"/>
   <send><![CDATA[
