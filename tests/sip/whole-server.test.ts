@@ -15,7 +15,9 @@ import { BUSINESS, OUTSIDE } from './rig';
 async function business(settings: Record<string, string>, agents = 1) {
   const NUMBER_STOCK = join(scratchFolder('stock'), 'numbers.csv');
   writeFileSync(NUMBER_STOCK, `number,monthly_cost,voice,sms\n${BUSINESS},4.00,yes,yes\n`);
-  const server = await startTestServer({ env: { SIP_PORT: '0', SIP_CALLS_PER_SECOND: '100', NUMBER_STOCK, ...settings } });
+  const server = await startTestServer({
+    env: { SIP_PORT: '0', SIP_CALLS_PER_SECOND: '100', NUMBER_STOCK, ...settings },
+  });
   onTestFinished(() => server.close());
   const team = await server.team({ agents });
   const number = await buyNumber(team.admin, { assignees: team.agents.map(({ id }) => id) });
@@ -30,7 +32,7 @@ async function business(settings: Record<string, string>, agents = 1) {
     },
     async log() {
       const calls = [];
-      for (let cursor = ''; cursor !== null; ) {
+      for (let cursor = ''; cursor !== null;) {
         const page = await team.admin.get(`/calls${cursor && `?cursor=${encodeURIComponent(cursor)}`}`);
         calls.push(...page.items);
         cursor = page.next;

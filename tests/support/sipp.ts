@@ -40,6 +40,8 @@ export async function startSipp({ scenario, port, target, ...run }: SippRun) {
       media + 1,
     ],
     ['-t', run.transport === 'tcp' ? 't1' : 'u1', '-max_socket', 100, '-lost', run.loss ?? 0],
+    // A repeated INVITE or ACK that crosses sipp's own repeat would count as a fault.
+    run.loss ? ['-default_behaviors', 'all,-abortunexp'] : [],
     ['-max_invite_retrans', 7, '-max_non_invite_retrans', 10],
     ['-r', run.perSecond ?? 50, '-d', run.talkMs ?? 200, '-nostdin', '-trace_stat', '-stf', 'stats.csv'],
     target ? ['-m', target.calls, '-l', target.calls, '-s', target.number, `127.0.0.1:${target.port}`] : [],

@@ -14,7 +14,6 @@
     Contact: <sip:sipp@[local_ip]:[local_port];transport=[transport]>
     Content-Length: 0
   ]]></send>
-  <label id="answer"/>
   <send retrans="500"><![CDATA[
     SIP/2.0 200 OK
     [last_Via:]
@@ -34,7 +33,6 @@
     t=0 0
     m=audio [media_port] RTP/AVP 0
   ]]></send>
-  <recv request="INVITE" optional="true" next="answer"/>
   <recv request="ACK" optional="true"/>
   <recv request="BYE" counter="Completed"/>
   <send><![CDATA[
