@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { outsidePhone } from '../support/outside-phone';
 import { TONES } from '../support/tone';
-import { eventually, office, talk, useServer } from './office';
+import { eventually, office, talk, sharedServer } from './office';
 
 describe.concurrent("the operator's and the Admin's limits", () => {
-  const shared = useServer({ FORWARD_CALLER_ID: 'caller', EMERGENCY_COUNTRIES: 'gb' });
+  const shared = sharedServer({ FORWARD_CALLER_ID: 'caller', EMERGENCY_COUNTRIES: 'gb' });
   const open = (context, settings = {}) => office(shared.server, settings, context.onTestFinished);
 
   test(

@@ -8,7 +8,7 @@ import { TONES } from '../support/tone';
 /** `expect.poll` can't tell which of several concurrent tests it is in. */
 export const eventually = (check, timeout = 15_000) => vi.waitFor(check, { timeout, interval: 50 });
 
-export function useServer(env = {}) {
+export function sharedServer(env = {}) {
   const shared = { server: null as any };
   beforeAll(
     async () => void (shared.server = await startTestServer({ env: { SIP_CALLS_PER_SECOND: '1000', ...env } })),

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { TONES } from '../support/tone';
-import { office, talk, useServer } from './office';
+import { office, talk, sharedServer } from './office';
 
-const shared = useServer();
+const shared = sharedServer();
 const open = (context, settings = {}) => office(shared.server, settings, context.onTestFinished);
 
 async function take(own, options?) {
