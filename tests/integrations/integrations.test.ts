@@ -12,7 +12,7 @@ import { fillTemplate, readConnectors } from '@/server/integrations/connectors';
 import { integrations } from '@/server/integrations/tables';
 import { packageFile } from '@/server/paths';
 import { CUSTOMER, missedCall, textingTeam } from '@/tests/messages/rig';
-import { scratchFolder } from '@/tests/support/certificate';
+import { scratchFolder } from '@/tests/support/launch';
 import { type ApiClient, type Json, startTestServer, type TestServer } from '@/tests/support/server';
 
 const env = { WEBHOOK_ALLOW_PRIVATE: 'true', WEBHOOK_RETRY_SECONDS: '1', LOG_LEVEL: 'silent' };

@@ -9,7 +9,7 @@ import { Status } from '@/server/carrier/smpp/pdu';
 import { startMessages, UPKEEP_MS } from '@/server/messages';
 import { PARTS_AWAITED_MS } from '@/server/messages/inbound';
 import { packageFile } from '@/server/paths';
-import { scratchFolder } from '@/tests/support/certificate';
+import { scratchFolder } from '@/tests/support/launch';
 import { apiClient, type Json, manualClock, startTestServer, type TestServer } from '@/tests/support/server';
 import { accepted, CUSTOMER, scriptedSmsc, shortMessage, textingTeam } from './rig';
 

@@ -3,7 +3,8 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { members } from '@/server/accounts/tables';
 import { type Json, startTestServer, type TestServer } from '@/tests/support/server';
-import { buyNumber, CUSTOMER, missedCall, textingTeam } from './rig';
+import { buyNumber } from '@/tests/support/test-app';
+import { CUSTOMER, missedCall, textingTeam } from './rig';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer({ env: { SMS_SEGMENTS_PER_MINUTE: '25' } })));
@@ -100,7 +101,7 @@ test('STOP blocks every number of the workspace until START', async () => {
 
 test('bad texts are refused with their cause, and nothing is stored', async () => {
   const { admin, number, bodies } = await textingTeam(server);
-  const mute = await buyNumber(admin, { sms: false, type: 'tollfree' });
+  const mute = await buyNumber(admin, {}, { type: 'tollfree' });
   const codeFor = async (change: object) =>
     (await admin.send('POST', '/messages', { numberId: number.id, remote: CUSTOMER, body: 'Hello', ...change })).body
       .error.code;

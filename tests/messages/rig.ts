@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { addressOf } from '@/server/carrier/smpp/parts';
 import {
   Command,
@@ -13,23 +13,16 @@ import {
 } from '@/server/carrier/smpp/pdu';
 import { type Answer, openSession, type Session } from '@/server/carrier/smpp/session';
 import type { CallFacts } from '@/server/calls/contract';
-import type { ApiClient, Json, TestServer } from '@/tests/support/server';
+import type { Json, TestServer } from '@/tests/support/server';
+import { buyNumber } from '@/tests/support/test-app';
 
 export const CUSTOMER = '+442079460958';
 export const RUNS = Number(process.env.FUZZ_RUNS ?? 500);
 
-export async function buyNumber(admin: ApiClient, { sms = true, country = 'GB', type = 'local' } = {}) {
-  const { items } = await admin.get(`/numbers/available?country=${country}&type=${type}`);
-  const { id } = await admin.post('/numbers', { e164: items.find((offer: Json) => offer.sms === sms).e164 });
-  const current = async () => (await admin.get('/numbers')).items.find((number: Json) => number.id === id);
-  await vi.waitUntil(async () => (await current()).state === 'active', 15_000);
-  return current();
-}
-
 /** Agent A has the number, and Agent B has none. */
 export async function textingTeam(server: TestServer) {
   const team = await server.team();
-  const number = await team.admin.patch(`/numbers/${(await buyNumber(team.admin)).id}`, { assignees: [team.agent.id] });
+  const number = await buyNumber(team.admin, { assignees: [team.agent.id] });
   const current = (message: Json) => team.agent.get(`/messages/${message.id}`);
   return {
     ...team,

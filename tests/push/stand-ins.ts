@@ -8,7 +8,8 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import { onTestFinished } from 'vitest';
-import { makeCertificate, scratchFolder } from '@/tests/support/certificate';
+import { makeCertificate } from '@/tests/support/certificate';
+import { scratchFolder } from '@/tests/support/launch';
 import type { Json } from '@/tests/support/server';
 
 export const BUNDLE = 'com.example.phone';
