@@ -3,14 +3,14 @@ import { AppState } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { type EventOf, onEvent } from '../events/socket';
 import { navigate, usePlace } from '../navigation/navigate';
+import { push } from '../notifications/push';
 import { onSignOut } from '../session/store';
 import { clearOutbox, restoreOutbox } from './outbox';
-import { showSystemNotice } from './system-notice';
 
 const PREVIEW_LENGTH = 120;
 
 function tell({ message: { numberId, remote }, notice }: EventOf<'message.notice'>): void {
-  if (AppState.currentState !== 'active') return void showSystemNotice(notice);
+  if (AppState.currentState !== 'active') return push.show(notice);
   const { name, params } = usePlace.getState().place ?? {};
   if (name === 'Messages' || (name === 'Thread' && params?.numberId === numberId && params.remote === remote)) return;
   showMessage({

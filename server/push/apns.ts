@@ -65,7 +65,8 @@ export function openApns(settings: Settings, now: () => number, ca?: string) {
           'apns-push-type': 'alert',
           'apns-topic': bundleId,
           'apns-expiration': Math.floor(now() / 1000) + ttlSec,
-          'apns-collapse-id': createHash('sha256').update(tag).digest('base64url'),
+          // It becomes the notification's id, so this replaces one that the open app posted under the tag.
+          'apns-collapse-id': /^[\w+-]{1,64}$/.test(tag) ? tag : createHash('sha256').update(tag).digest('base64url'),
         };
         // expo-notifications hands the app what lies under `body`.
         const data: NativeNoticeData = { type, path };

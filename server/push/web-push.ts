@@ -1,6 +1,6 @@
 // Web Push (RFC 8030, 8291 and 8292), with a VAPID key derived from the generated secret.
 import { createECDH, createHash, ECDH } from 'node:crypto';
-import webPush from 'web-push';
+import { generateRequestDetails } from 'web-push';
 import type { PushAddress } from '../accounts/tables';
 import { poster, PrivateAddressError, type Reach } from '../http/outgoing';
 import { failure, type Send } from './contract';
@@ -31,7 +31,7 @@ export function openWebPush(secret: Buffer, publicUrl: string, reach: Reach) {
   const send: Send<Subscription> = async (subscription, push, ttlSec) => {
     if (push.kind === 'ring_over') throw new Error('Safari withdraws Web Push after pushes that show nothing');
     const payload = push.kind === 'ring' ? push.web : push.notice;
-    const { endpoint, body, headers } = webPush.generateRequestDetails(subscription, JSON.stringify(payload), {
+    const { endpoint, body, headers } = generateRequestDetails(subscription, JSON.stringify(payload), {
       vapidDetails,
       TTL: ttlSec,
       urgency: 'high',

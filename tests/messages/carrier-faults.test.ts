@@ -1,7 +1,6 @@
 // Texts against a carrier that is slow, disorderly or gone, and across restarts.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { partsOf } from '@/server/carrier/smpp/parts';
@@ -9,7 +8,7 @@ import { Status } from '@/server/carrier/smpp/pdu';
 import { startMessages, UPKEEP_MS } from '@/server/messages';
 import { PARTS_AWAITED_MS } from '@/server/messages/inbound';
 import { packageFile } from '@/server/paths';
-import { scratchFolder } from '@/tests/support/launch';
+import { freePorts, scratchFolder } from '@/tests/support/launch';
 import { apiClient, type Json, manualClock, startTestServer, type TestServer } from '@/tests/support/server';
 import { accepted, CUSTOMER, scriptedSmsc, shortMessage, textingTeam } from './rig';
 
@@ -137,14 +136,6 @@ test('two servers send each text once, and share its parts and receipts', async 
   expect((await team.bodies()).at(-1)).toBe('b'.repeat(200));
 });
 
-async function freePort() {
-  const probe = createServer();
-  await once(probe.listen(0, '127.0.0.1'), 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return String(port);
-}
-
 test('kill -9 loses no part or receipt, and sends nothing twice', { timeout: 180_000 }, async () => {
   const carrier = await scriptedSmsc();
   onTestFinished(carrier.close);
@@ -154,7 +145,7 @@ test('kill -9 loses no part or receipt, and sends nothing twice', { timeout: 180
   await setUp.close();
 
   async function serve() {
-    const PORT = await freePort();
+    const PORT = String(await freePorts());
     const child = spawn(process.execPath, [packageFile('dist/cli.js')], {
       env: { ...env, PORT },
       cwd: env.DATA_DIR,
