@@ -1,9 +1,11 @@
 // The entry point of the website and of both phone apps.
 import { registerRootComponent } from 'expo';
 import { Root } from './app/root';
+import { startMessaging } from './lib/messages/start';
 import { startSession } from './lib/session/lifecycle';
 import { watchForUpdates } from './lib/website/updates';
 
+startMessaging();
 void startSession();
 watchForUpdates();
 registerRootComponent(Root);

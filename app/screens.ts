@@ -9,6 +9,12 @@ const screen = <Name extends string, Props>(
 
 export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
   // Accounts
+  SignIn: screen(() => import('./auth/sign-in-screen'), 'SignInScreen'),
+  Register: screen(() => import('./auth/register-screen'), 'RegisterScreen'),
+  ForgotPassword: screen(() => import('./auth/password-screens'), 'ForgotPasswordScreen'),
+  ResetPassword: screen(() => import('./auth/password-screens'), 'ResetPasswordScreen'),
+  CreateWorkspace: screen(() => import('./auth/create-workspace-screen'), 'CreateWorkspaceScreen'),
+  Connect: screen(() => import('./auth/connect-screen'), 'ConnectScreen'),
   NotFound: screen(() => import('./navigation/not-found-screen'), 'NotFoundScreen'),
 
   // Calling

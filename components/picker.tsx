@@ -43,7 +43,9 @@ export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
   if (!open) return null;
   const searchable = options.length >= SEARCH_FROM;
   const wanted = fold(search);
-  const found = props.search?.(search) ?? options.filter(({ label, detail = '', keywords = '' }) => fold(`${label} ${detail} ${keywords}`).includes(wanted));
+  const found =
+    props.search?.(search) ??
+    options.filter(({ label, detail = '', keywords = '' }) => fold(`${label} ${detail} ${keywords}`).includes(wanted));
   const close = () => {
     setSearch('');
     onClose();

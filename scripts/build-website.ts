@@ -68,7 +68,11 @@ export async function buildWebsite({ ifStale }: { ifStale: boolean }): Promise<v
   console.log('Building the website…');
   await exportApp();
   await addServiceWorker(id);
-  await Promise.all(filesIn(DRAFT).filter((file) => COMPRESSIBLE.test(file)).map(compress));
+  await Promise.all(
+    filesIn(DRAFT)
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map(compress),
+  );
   await writeFile(join(DRAFT, STAMP), id);
   await rm(WEBSITE, { recursive: true, force: true });
   await rename(DRAFT, WEBSITE);

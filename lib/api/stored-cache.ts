@@ -14,7 +14,7 @@ import { CACHE_AGE_MS, queryClient } from './query-client';
 const KEPT_QUERIES = 150;
 const KEPT_PAGES = 4;
 /** Answers that hold secrets, or that mislead once old. */
-const NEVER_KEPT = ['GET /integrations', 'GET /numbers/available', 'GET /calls/live'];
+const NEVER_KEPT = ['POST /auth/invitation', 'GET /integrations', 'GET /numbers/available', 'GET /calls/live'];
 /** Without these the app can't start, so they outlast everything else. */
 const KEPT_FIRST = ['GET /session', 'GET /server', 'GET /members', 'GET /numbers'];
 

@@ -1,10 +1,11 @@
 // Turns URLs into screens and back. The website's are /app/PATH, and the phone app also opens cloudphone://PATH.
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
+import { APP_SCHEME } from '@/shared/push';
 import { admit, home } from './admission';
 import { type Place, ROUTE_NAMES, type RouteName, ROUTES, TABS } from './routes';
 
-export const SCHEME = 'cloudphone://';
+const SCHEME = `${APP_SCHEME}://`;
 
 const pathsOf = (names: readonly RouteName[]) => Object.fromEntries(names.map((name) => [name, ROUTES[name].path]));
 
@@ -16,7 +17,7 @@ const stateOf = (place: Place) => ({
   routes: [TABS.includes(place.name) ? { name: 'Tabs', state: { routes: [place] } } : place],
 });
 
-function placeAt(url: string): Place {
+export function placeAt(url: string): Place {
   const path = url.replace(/^\/?app(?=$|[/?])/, '');
   if (/^\/?(index\.html)?(\?|$)/.test(path)) return home();
   const state = getStateFromPath(path, config);

@@ -3,12 +3,12 @@ import type { Role } from '@/shared/model';
 
 /** A screen receives these as its props. Those that are not in its path travel in the query string. */
 export type RouteParams = {
-  SignIn: { invitation?: string; email?: string } | undefined;
+  SignIn: { invitation?: string; email?: string; sent?: string } | undefined;
   Register: { token?: string } | undefined;
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { token?: string } | undefined;
   CreateWorkspace: undefined;
-  Connect: { server?: string } | undefined;
+  Connect: { server?: string; next?: string; token?: string } | undefined;
   More: undefined;
   Team: undefined;
   Profile: undefined;

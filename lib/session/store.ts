@@ -17,7 +17,13 @@ interface SessionState {
   ended: 'signed_out' | 'expired' | null;
 }
 
-export const useSession = create<SessionState>(() => ({ restored: false, token: null, session: null, leaving: false, ended: null }));
+export const useSession = create<SessionState>(() => ({
+  restored: false,
+  token: null,
+  session: null,
+  leaving: false,
+  ended: null,
+}));
 
 export type Standing = 'guest' | 'newcomer' | 'member';
 

@@ -1,4 +1,5 @@
 // Serves the website's own files from a cache, so that it opens at once and offline. It never touches the API.
+import '../notifications/worker';
 
 /** Filled in by scripts/build-website.ts. */
 declare const BUILD: { id: string; files: string[] };
@@ -43,5 +44,3 @@ self.addEventListener('fetch', (event) => {
   const { method, url } = event.request;
   if (method === 'GET' && url.startsWith(`${location.origin}/app/`)) event.respondWith(answer(event.request));
 });
-
-export {};
