@@ -8,6 +8,7 @@ import { startCalls } from './calls';
 import { openTrunk, trunkOptions } from './carrier/sip/trunk';
 import { openStock } from './carrier/stock';
 import { type Clock, systemClock } from './clock';
+import { joinCluster } from './cluster/redis';
 import { singleServer } from './cluster/single';
 import { startContacts } from './contacts';
 import type { EmbeddedStore } from './db/embedded';
@@ -63,12 +64,15 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const settings = { ...given, PORT: http.port, PUBLIC_URL: publicUrl };
 
   const { db, pool } = teardown.add(await openDatabase(settings, log, overrides.store));
-  const cluster = teardown.add(singleServer(clock));
+  const keyFor = await loadKeys(db);
+  const name = keyFor('cluster name').toString('hex', 0, 6);
+  const cluster = teardown.add(
+    settings.REDIS_URL ? await joinCluster({ url: settings.REDIS_URL, name, clock, log }) : singleServer(clock),
+  );
   const directory = teardown.add(await loadDirectory({ settings, db, cluster, log }));
   const audiences = trackAudiences(cluster, directory);
   const presence = trackPresence({ cluster, clock }, directory, audiences.emitHere);
   const jobs = teardown.add(await startJobs(pool, log));
-  const keyFor = await loadKeys(db);
   const pages: RequestHandler[] = [website(overrides.websiteFolder ?? packageFile('dist/web'))];
 
   const media = teardown.add(await startMedia(mediaOptions(settings, log)));

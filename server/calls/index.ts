@@ -6,38 +6,18 @@ import { receiveCall } from './inbound';
 import { Journal } from './journal';
 import { createMediaGrants } from './media-grant';
 import { ownPhoneHandlers } from './own-phone-routes';
-import { type RegisteredCall, Registry } from './registry';
+import { Registry } from './registry';
 import { Reservations } from './reservations';
 import { callHandlers } from './routes';
 import type { CallDependencies, CallServices } from './services';
 import { Switchboard } from './switchboard';
 
 export async function startCalls(platform: Platform, dependencies: CallDependencies) {
-  const { cluster, clock, events } = platform;
+  const { cluster } = platform;
   const { trunk, callLog } = dependencies;
 
-  function endOrphanedViews({ workspaceId, views }: RegisteredCall): void {
-    for (const [memberId, view] of views) {
-      const outcome = {
-        how: 'server_stopped' as const,
-        talked: view.answeredAt !== null && view.place !== null,
-        detail: null,
-      };
-      const live = {
-        ...view,
-        revision: view.revision + 1,
-        phase: 'ended' as const,
-        ring: null,
-        place: null,
-        movingTo: null,
-        outcome,
-      };
-      events.emit(workspaceId, { to: 'members', memberIds: [memberId] }, { type: 'call.live', live });
-    }
-  }
-
-  const journal = new Journal(platform, callLog, trunk);
-  const registry = new Registry(cluster, clock, endOrphanedViews);
+  const registry = new Registry(platform);
+  const journal = new Journal(platform, { callLog, trunk, registry });
   const services: CallServices = {
     ...platform,
     ...dependencies,

@@ -1,14 +1,16 @@
 // Writes live calls to the database behind their backs, in order, and closes those that a dead server left open.
-import { eq, inArray, ne, sql } from 'drizzle-orm';
+import { eq, inArray, max, ne, sql } from 'drizzle-orm';
 import type { SavedDialog, Trunk } from '../carrier/sip/contract';
 import type { Platform } from '../platform';
 import type { CallFacts, CallLog } from './contract';
 import { closeOrphan } from './orphans';
+import type { Registry } from './registry';
 import { liveCalls } from './tables';
 
 /** After a crash, a call's duration is short by at most this. */
 const HEARTBEAT_MS = 2000;
-const ORPHAN_SEARCH_EVERY = 5;
+/** A server that is cut off from Redis but still writes its heartbeat is alive. */
+const SILENT_MS = 3 * HEARTBEAT_MS;
 const BATCH = 200;
 const RETRY_MS = 1000;
 
@@ -33,16 +35,12 @@ export class Journal {
   private writing: Promise<void> | null = null;
   private retry: NodeJS.Timeout | null = null;
   private beating: Promise<void> | null = null;
-  private beats = 0;
   private readonly heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
 
   constructor(
     private readonly platform: Platform,
-    private readonly callLog: CallLog,
-    private readonly trunk: Trunk,
-  ) {
-    platform.cluster.onServerGone(() => void this.guarded(() => this.adoptOrphans()));
-  }
+    private readonly parts: { callLog: CallLog; trunk: Trunk; registry: Registry },
+  ) {}
 
   get backlog(): number {
     return this.pending.size;
@@ -119,7 +117,7 @@ export class Journal {
   /** Gives those that were stored. One call that the log refuses must not hold up the others. */
   private async storeInLog<Item extends { change: Pending; entry: Entry }>(items: Item[]): Promise<Item[]> {
     const facts = items.flatMap(({ change, entry }) => (change.forLog && entry.facts ? [entry.facts] : []));
-    if (facts.length === 0 || (await this.guarded(() => this.callLog.store(facts)))) return items;
+    if (facts.length === 0 || (await this.guarded(() => this.parts.callLog.store(facts)))) return items;
     if (items.length === 1) return [];
     const half = Math.ceil(items.length / 2);
     const first = await this.storeInLog(items.slice(0, half));
@@ -135,18 +133,20 @@ export class Journal {
           .set({ heartbeatAt: new Date(clock.now()) })
           .where(eq(liveCalls.serverId, cluster.serverId));
       }
-      if (++this.beats % ORPHAN_SEARCH_EVERY === 0) await this.adoptOrphans();
+      if (this.platform.settings.REDIS_URL) await this.adoptOrphans();
     }).then(() => void (this.beating = null));
   }
 
   async adoptOrphans(): Promise<void> {
-    const { db, cluster, settings, log } = this.platform;
+    const { db, cluster, clock, settings, log } = this.platform;
     const owners = await db
-      .selectDistinct({ serverId: liveCalls.serverId })
+      .select({ serverId: liveCalls.serverId, beatAt: max(liveCalls.heartbeatAt) })
       .from(liveCalls)
-      .where(ne(liveCalls.serverId, cluster.serverId));
-    for (const { serverId } of owners) {
-      if (!(await cluster.isGone(serverId))) continue;
+      .where(ne(liveCalls.serverId, cluster.serverId))
+      .groupBy(liveCalls.serverId);
+    for (const { serverId, beatAt } of owners) {
+      const stillWrites = settings.REDIS_URL && clock.now() - Number(beatAt) < SILENT_MS;
+      if (stillWrites || !(await cluster.isGone(serverId))) continue;
       const rows = await db
         .update(liveCalls)
         .set({ serverId: cluster.serverId })
@@ -154,7 +154,8 @@ export class Journal {
         .returning();
       for (const { id, facts, dialogs, heartbeatAt } of rows) {
         log.warn({ callId: id }, 'Closing a call whose server stopped');
-        for (const dialog of dialogs) this.trunk.hangUpOrphan(dialog);
+        for (const dialog of dialogs) this.parts.trunk.hangUpOrphan(dialog);
+        this.parts.registry.retire(id);
         const closed = facts && (await closeOrphan(facts, heartbeatAt, settings.RECORDINGS_DIR));
         void this.write(id, () => ({ id, facts: closed, dialogs: [], finished: true }), true);
       }

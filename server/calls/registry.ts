@@ -1,7 +1,7 @@
 // Every server's copy of which calls are live, which server owns each, and what each member sees of them.
 import type { LiveCall } from '@/shared/live-call';
-import type { Clock } from '../clock';
-import type { Cluster } from '../cluster/contract';
+import type { CallEnding } from '@/shared/model';
+import type { Platform } from '../platform';
 
 /** An ended call is remembered this long, so that a repeated hang-up is not an error. */
 const REMEMBER_MS = 120_000;
@@ -25,33 +25,76 @@ export interface RegisteredCall extends Summary {
   views: Map<string, LiveCall>;
 }
 
+function endedView(view: LiveCall, how: CallEnding): LiveCall {
+  const outcome = { how, talked: view.answeredAt !== null && view.place !== null, detail: null };
+  return { ...view, revision: view.revision + 1, phase: 'ended', ring: null, place: null, movingTo: null, outcome };
+}
+
 export class Registry {
   private readonly calls = new Map<string, RegisteredCall>();
   private readonly byMember = new Map<string, Set<RegisteredCall>>();
   private readonly ended = new Map<string, { workspaceId: string; at: number }>();
 
-  /** `onOrphaned` gets the views of each call whose server is gone, so that its apps can be told. */
-  constructor(
-    private readonly cluster: Cluster,
-    private readonly clock: Clock,
-    onOrphaned: (call: RegisteredCall) => void,
-  ) {
+  private readonly cluster: Platform['cluster'];
+
+  constructor(private readonly platform: Pick<Platform, 'cluster' | 'clock' | 'events'>) {
+    const { cluster } = platform;
+    this.cluster = cluster;
     cluster.subscribe<CallUpdate>('call.update', (update, serverId) => this.take(update, serverId));
+    cluster.subscribe<CallUpdate[]>('call.all', (calls, serverId) => this.catchUp(calls, serverId));
     cluster.onServerJoined(() => {
-      for (const { serverId, views, ...summary } of this.ownedBy(cluster.serverId)) {
-        this.publish({ ...summary, views: Object.fromEntries(views), finished: false });
-      }
+      const own = this.ownedBy(cluster.serverId);
+      cluster.publish(
+        'call.all',
+        own.map(({ serverId, views, ...call }) => ({ ...call, views: Object.fromEntries(views), finished: false })),
+      );
     });
+    // A server may be cut off from Redis and still carry audio, so its calls stand until `retire` says otherwise.
     cluster.onServerGone((serverId) => {
       for (const call of this.ownedBy(serverId)) {
-        onOrphaned(call);
-        this.remove(call);
+        call.awaited = [];
+        if (call.views.size === 0) this.remove(call);
       }
     });
   }
 
   publish(update: CallUpdate): void {
     this.cluster.publish('call.update', update);
+  }
+
+  /** Tells everyone that a call ended with its server. */
+  retire(callId: string): void {
+    const call = this.calls.get(callId);
+    if (!call) return;
+    for (const [memberId, view] of call.views) this.show(call, memberId, endedView(view, 'server_stopped'));
+    const { id, workspaceId, startedAt } = call;
+    this.publish({ id, workspaceId, startedAt, awaited: [], views: {}, finished: true });
+  }
+
+  /** Replaces the copy of a server's calls after an outage, and tells the apps what they missed. */
+  private catchUp(updates: CallUpdate[], serverId: string): void {
+    if (serverId === this.cluster.serverId) return;
+    const current = new Map(updates.map((update) => [update.id, update]));
+    for (const call of this.ownedBy(serverId)) {
+      const update = current.get(call.id);
+      for (const [memberId, view] of call.views) {
+        if (update?.views[memberId]) continue;
+        this.show(call, memberId, endedView(view, 'remote_hung_up'));
+        this.forgetView(call, memberId);
+      }
+      if (!update) this.remove(call);
+    }
+    for (const update of updates) {
+      const known = this.calls.get(update.id)?.views;
+      for (const [memberId, view] of Object.entries(update.views)) {
+        if (known?.get(memberId)?.revision !== view.revision) this.show(update, memberId, view);
+      }
+      this.take(update, serverId);
+    }
+  }
+
+  private show({ workspaceId }: Summary, memberId: string, live: LiveCall): void {
+    this.platform.events.emit(workspaceId, { to: 'members', memberIds: [memberId] }, { type: 'call.live', live });
   }
 
   find(callId: string): RegisteredCall | undefined {
@@ -103,7 +146,7 @@ export class Registry {
   private remove(call: RegisteredCall): void {
     for (const memberId of call.views.keys()) this.forgetView(call, memberId);
     this.calls.delete(call.id);
-    const now = this.clock.now();
+    const now = this.platform.clock.now();
     this.ended.set(call.id, { workspaceId: call.workspaceId, at: now });
     for (const [callId, { at }] of this.ended) {
       if (at > now - REMEMBER_MS) break;
