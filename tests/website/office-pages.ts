@@ -1,13 +1,13 @@
 // An office whose members open the website at any screen.
 import { afterAll, afterEach, beforeAll, expect, onTestFinished } from 'vitest';
-import { office, useServer } from '../calls/office';
+import { office, sharedServer } from '../calls/office';
 import { openBrowser } from '../support/browser';
 import { PASSWORD } from '../support/server';
 
 export { button, sees } from './softphone';
 
 export function useOffice() {
-  const shared = useServer();
+  const shared = sharedServer();
   let browser;
   beforeAll(async () => void (browser = await openBrowser()), 300_000);
   afterEach(() => expect(browser.errors.splice(0)).toEqual([]));
