@@ -101,7 +101,7 @@ test('STOP blocks every number of the workspace until START', async () => {
 
 test('bad texts are refused with their cause, and nothing is stored', async () => {
   const { admin, number, bodies } = await textingTeam(server);
-  const mute = await buyNumber(admin, {}, { type: 'tollfree' });
+  const mute = await buyNumber(admin, {}, { type: 'tollfree', sms: false });
   const codeFor = async (change: object) =>
     (await admin.send('POST', '/messages', { numberId: number.id, remote: CUSTOMER, body: 'Hello', ...change })).body
       .error.code;

@@ -185,12 +185,13 @@ export class TestApp extends Ear {
 export const openApp = (member: ApiClient, options?: TestAppOptions) => new TestApp(member, options).connect();
 
 /** Buys a number, waits until it is active, and applies `settings` such as `assignees`. */
-export async function buyNumber(admin: ApiClient, settings: object = {}, { country = 'GB', type = 'local' } = {}) {
+export async function buyNumber(admin: ApiClient, settings: object = {}, { country = 'GB', type = 'local', sms = true } = {}) {
   const { items } = await admin.get(`/numbers/available?country=${country}&type=${type}`);
-  const { id } = await admin.post('/numbers', { e164: items[0].e164 });
+  const { e164 } = items.find((offer: Json) => offer.sms === sms);
+  const { id } = await admin.post('/numbers', { e164 });
   const number = await until(
     async () => (await admin.get('/numbers')).items.find((held: Json) => held.id === id && held.state === 'active'),
-    () => `${items[0].e164} did not become active`,
+    () => `${e164} did not become active`,
   );
   return Object.keys(settings).length > 0 ? admin.patch(`/numbers/${id}`, settings) : number;
 }

@@ -130,7 +130,7 @@ describeWith(CHROMIUM, 'messages and integrations on the website', () => {
 
   test('a number without SMS has no composer', async () => {
     const { admin } = await server.team({ agents: 0 });
-    const number = await buyNumber(admin, {}, { type: 'tollfree' });
+    const number = await buyNumber(admin, {}, { type: 'tollfree', sms: false });
     const page = await visit(admin, threadPath(number.id, CUSTOMER));
     await sees(page, 'This business number can’t send texts.');
     expect(await composer(page).count()).toBe(0);
