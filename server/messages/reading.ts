@@ -1,22 +1,27 @@
 // Lists of messages and threads, as one member may see them.
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Checked } from '@/shared/api';
 import type { Message, Page, Thread } from '@/shared/model';
-import { visibleRows } from '../access/visibility';
+import { oversees, visibleRows } from '../access/visibility';
 import { contacts } from '../contacts/tables';
 import type { Database } from '../db/database';
 import { olderThan, pageBy } from '../db/paging';
 import type { Actor } from '../http/handlers';
+import { numbers } from '../numbers/tables';
 import { messageRecordOf } from './record';
 import { messages, threads } from './tables';
 
-export function matching(
+/** An Agent's numbers are spelt out, or the planner would search the whole workspace for a quiet number's rows. */
+export async function matching(
+  db: Database,
   actor: Actor,
   table: typeof messages | typeof threads,
   key: { numberId?: string; remote?: string },
 ) {
+  const assigned = visibleRows(actor, { workspaceId: numbers.workspaceId, numberId: numbers.id });
+  const own = oversees(actor.member) ? null : await db.select({ id: numbers.id }).from(numbers).where(assigned);
   return and(
-    visibleRows(actor, table),
+    own ? inArray(table.numberId, own.map(({ id }) => id)) : visibleRows(actor, table),
     key.numberId ? eq(table.numberId, key.numberId) : undefined,
     key.remote ? eq(table.remote, key.remote) : undefined,
   );
@@ -30,7 +35,7 @@ export async function listMessages(
   const rows = await db
     .select()
     .from(messages)
-    .where(and(matching(actor, messages, query), olderThan(query.cursor, messages.createdAt, messages.id)))
+    .where(and(await matching(db, actor, messages, query), olderThan(query.cursor, messages.createdAt, messages.id)))
     .orderBy(desc(messages.createdAt), desc(messages.id))
     .limit(query.limit + 1);
   return pageBy(rows.map(messageRecordOf), query.limit, ({ createdAt }) => createdAt);
@@ -44,7 +49,7 @@ export async function listThreads(
   const latest = db
     .select()
     .from(threads)
-    .where(and(matching(actor, threads, query), olderThan(query.cursor, threads.lastAt, threads.lastMessageId)))
+    .where(and(await matching(db, actor, threads, query), olderThan(query.cursor, threads.lastAt, threads.lastMessageId)))
     .orderBy(desc(threads.lastAt), desc(threads.lastMessageId))
     .limit(query.limit + 1)
     .as('latest');

@@ -98,7 +98,7 @@ export function messageHandlers(context: MessageContext, link: SmppLink | null):
       const { rowCount } = await db
         .update(threads)
         .set({ unread: 0 })
-        .where(and(matching(actor, threads, body), gt(threads.unread, 0)));
+        .where(and(await matching(db, actor, threads, body), gt(threads.unread, 0)));
       if (!rowCount) return;
       events.emit(
         actor.member.workspaceId,
