@@ -11,7 +11,14 @@ import { systemCalls } from '@/lib/calling/system-calls';
 import { flashError } from '@/lib/flash';
 import { TransferSheet } from './transfer';
 
-export function CallControls({ call, size, onKeypad }: { call: AppCall; size: number; onKeypad: () => void }) {
+interface CallControlsProps {
+  call: AppCall;
+  size: number;
+  keypad: boolean;
+  onKeypad: () => void;
+}
+
+export function CallControls({ call, size, keypad, onKeypad }: CallControlsProps) {
   const { live, role, muted, held } = call;
   const [sheet, setSheet] = useState<'transfer' | 'audio' | null>(null);
   const route = useCalling((calling) => calling.route);
@@ -50,7 +57,7 @@ export function CallControls({ call, size, onKeypad }: { call: AppCall; size: nu
         />
       </View>
       <View style={[styles.row, { gap: size * 0.3 }]}>
-        <ControlButton size={size} icon="dialpad" label="Keypad" disabled={!takesDigits(live)} onPress={onKeypad} />
+        <ControlButton size={size} icon="dialpad" label="Keypad" aria-expanded={keypad} on={keypad && 'primary'} disabled={!takesDigits(live)} onPress={onKeypad} />
         <ControlButton
           size={size}
           icon="swap-calls"

@@ -1,11 +1,12 @@
 // Wraps the signed-in app with its calls: docked at the right of a wide window, and over the whole of a phone.
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK, DOCK_WIDTH } from '@/constants/theme';
 import { useWide } from '@/hooks/use-layout';
 import { AlwaysDark } from '@/hooks/use-theme';
 import { putWrapUpAway, useWrapUps } from '@/lib/call-log/wrap-up';
+import { onBackButton } from '@/lib/calling/back-button';
 import { startCalling } from '@/lib/calling/call-events';
 import { useDialer } from '@/lib/calling/dialer-store';
 import { watchShortcuts } from '@/lib/calling/shortcuts';
@@ -69,13 +70,7 @@ export function CallLayer({ children }: { children: ReactNode }) {
     if (!wide && typed !== '') leaveEnding();
   }, [typed, wide]);
   useEffect(() => {
-    if (!overlaid) return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (covered) setExpanded(false);
-      else leaveEnding();
-      return true;
-    });
-    return () => back.remove();
+    if (overlaid) return onBackButton(covered ? () => setExpanded(false) : leaveEnding);
   }, [overlaid, covered]);
 
   // A browser's prop, which keeps the Tab key out of what is covered.

@@ -2,7 +2,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, IconButton } from '@/components/button';
+import { IconButton } from '@/components/button';
 import { KeyGrid } from '@/components/call/key-grid';
 import { CallButton } from '@/components/call/round-button';
 import { NoteField } from '@/components/call/wrap-up-form';
@@ -10,7 +10,7 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useWide } from '@/hooks/use-layout';
 import { hangUp, sendDigits } from '@/lib/calling/call-actions';
-import { type AppCall, setExpanded, useCalling } from '@/lib/calling/store';
+import { type AppCall, setExpanded, takesDigits, useCalling } from '@/lib/calling/store';
 import { hasName, lineOf, statusOf, subtitleOf, titleOf, whereIs } from '@/lib/calling/wording';
 import { navigate } from '@/lib/navigation/navigate';
 import type { LiveCall } from '@/shared/live-call';
@@ -68,20 +68,12 @@ function Status({ call }: { call: AppCall }) {
   );
 }
 
-function TonePad({ callId, size, onClose }: { callId: string; size: number; onClose: () => void }) {
-  return (
-    <View style={styles.tonePad}>
-      <KeyGrid size={size} onKey={(key) => sendDigits(callId, key)} />
-      <Button small variant="plain" tone="neutral" label="Hide keypad" onPress={onClose} />
-    </View>
-  );
-}
-
 export function InCallPanel({ call }: { call: AppCall }) {
   const { live } = call;
   const wide = useWide();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !wide;
-  const [keypad, setKeypad] = useState(false);
+  const [keypadWanted, setKeypad] = useState(false);
+  const keypad = keypadWanted && takesDigits(live);
   const keyed = useCalling(({ keyed }) => (keyed?.callId === live.id ? keyed.digits : ''));
   const line = lineOf(live);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -108,12 +100,9 @@ export function InCallPanel({ call }: { call: AppCall }) {
       </Party>
       <CallWarnings call={call} />
       {live.transfer?.consult && <Consultation callId={live.id} transfer={live.transfer} />}
-      <View style={!wide && styles.lower}>
-        {keypad ? (
-          <TonePad callId={live.id} size={roomy ? 72 : 56} onClose={() => setKeypad(false)} />
-        ) : (
-          <CallControls call={call} size={roomy ? 80 : 72} onKeypad={() => setKeypad(true)} />
-        )}
+      <View style={[styles.controls, !wide && styles.lower]}>
+        {keypad && <KeyGrid size={roomy ? 62 : 50} onKey={(key) => sendDigits(live.id, key)} />}
+        <CallControls call={call} size={roomy ? 80 : 72} keypad={keypad} onKeypad={() => setKeypad(!keypad)} />
       </View>
       {wide && live.kind === 'outside' && <NoteField callId={live.id} title={titleOf(live)} />}
     </Panel>
@@ -138,5 +127,5 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', columnGap: 10 },
   keyed: { minHeight: 30, letterSpacing: 2 },
   lower: { flexGrow: 1, justifyContent: 'flex-end' },
-  tonePad: { alignItems: 'center', gap: 4 },
+  controls: { gap: 20 },
 });

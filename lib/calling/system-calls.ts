@@ -1,6 +1,7 @@
 // A browser's side of calls: the ringtone, the tab's title, and a notification with Accept and Decline.
 import { useAudioDevices } from '@/lib/audio/device-store';
 import { enableSound, startRingtone } from '@/lib/audio/ringtone';
+import { setTitleAlert } from '@/lib/navigation/title';
 import { closeRing, type RingAnswer, showRing } from '@/lib/notifications/browser-notices';
 import { onWorkerMessage, withWorker } from '@/lib/notifications/worker-link';
 import { takeFromShelf } from '@/lib/notifications/worker-shelf';
@@ -9,23 +10,6 @@ import type { SystemCall, SystemCalls } from './system-calls-contract';
 const GESTURES = ['pointerup', 'keydown'];
 const ringing = new Map<string, SystemCall>();
 let stopRinging: (() => void) | null = null;
-
-/** Keeps `title` on the tab, over whatever the navigator writes there, until the returned function is called. */
-function holdTitle(title: string): () => void {
-  let beneath = document.title;
-  document.title = title;
-  const shown = document.title;
-  const watcher = new MutationObserver(() => {
-    if (document.title === shown) return;
-    beneath = document.title;
-    document.title = title;
-  });
-  watcher.observe(document.head, { subtree: true, childList: true, characterData: true });
-  return () => {
-    watcher.disconnect();
-    document.title = beneath;
-  };
-}
 
 /** Someone who is looking at the page and can hear it needs no notification. */
 function notifyIfUnnoticed(): void {
@@ -36,8 +20,8 @@ function notifyIfUnnoticed(): void {
 function ring(): void {
   stopRinging?.();
   const [first] = ringing.values();
-  const stops = first ? [startRingtone(), holdTitle(`☎ ${first.title} is calling`)] : [];
-  stopRinging = () => stops.forEach((stop) => stop());
+  stopRinging = first ? startRingtone() : null;
+  setTitleAlert(first ? `☎ ${first.title} is calling` : null);
 }
 
 function silence(callId: string): void {
