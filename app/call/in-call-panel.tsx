@@ -1,6 +1,6 @@
 // In-call: the other party, the timer and the controls. Docked, it also has a field for the note.
-import { useKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { KeyGrid } from '@/components/call/key-grid';
@@ -20,6 +20,15 @@ import { CallTimer, LinePill, Panel, Party } from './panel-parts';
 import { Consultation } from './transfer';
 
 const ROOMY_HEIGHT = 720;
+
+/** A mobile browser cuts the microphone when the screen locks. A hidden tab is refused, and has no need of it. */
+function keepScreenOn(): () => void {
+  const kept = activateKeepAwakeAsync('call').then(
+    () => true,
+    () => false,
+  );
+  return () => void kept.then((on) => (on ? deactivateKeepAwake('call') : undefined));
+}
 
 function Corners({ live }: { live: LiveCall }) {
   const wide = useWide();
@@ -76,7 +85,7 @@ export function InCallPanel({ call }: { call: AppCall }) {
   const keypad = keypadWanted && takesDigits(live);
   const keyed = useCalling(({ keyed }) => (keyed?.callId === live.id ? keyed.digits : ''));
   const line = lineOf(live);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(keepScreenOn, []);
 
   const end = live.phase !== 'transferring' && (
     <CallButton icon="call-end" label="Hang up" tone="danger" onPress={() => hangUp(live.id)} />
