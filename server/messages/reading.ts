@@ -21,7 +21,12 @@ export async function matching(
   const assigned = visibleRows(actor, { workspaceId: numbers.workspaceId, numberId: numbers.id });
   const own = oversees(actor.member) ? null : await db.select({ id: numbers.id }).from(numbers).where(assigned);
   return and(
-    own ? inArray(table.numberId, own.map(({ id }) => id)) : visibleRows(actor, table),
+    own
+      ? inArray(
+          table.numberId,
+          own.map(({ id }) => id),
+        )
+      : visibleRows(actor, table),
     key.numberId ? eq(table.numberId, key.numberId) : undefined,
     key.remote ? eq(table.remote, key.remote) : undefined,
   );
@@ -49,7 +54,9 @@ export async function listThreads(
   const latest = db
     .select()
     .from(threads)
-    .where(and(await matching(db, actor, threads, query), olderThan(query.cursor, threads.lastAt, threads.lastMessageId)))
+    .where(
+      and(await matching(db, actor, threads, query), olderThan(query.cursor, threads.lastAt, threads.lastMessageId)),
+    )
     .orderBy(desc(threads.lastAt), desc(threads.lastMessageId))
     .limit(query.limit + 1)
     .as('latest');

@@ -32,8 +32,12 @@ describeWith(CHROMIUM, 'messages and integrations on the website', () => {
   afterAll(() => Promise.all([browser?.close(), server?.close()]));
 
   const smsc = () => server.sandbox!.smsc;
-  const sentFrom = ({ e164 }: Json) => smsc().texts().filter(({ from }) => from === e164);
-  const visit = ({ email }: Json, path: string, width = 1280) => browser.signIn(server, { email, password: PASSWORD }, { path, width });
+  const sentFrom = ({ e164 }: Json) =>
+    smsc()
+      .texts()
+      .filter(({ from }) => from === e164);
+  const visit = ({ email }: Json, path: string, width = 1280) =>
+    browser.signIn(server, { email, password: PASSWORD }, { path, width });
 
   test('acceptance check 8: 161 plain characters count as 2 segments, and the text is delivered', async () => {
     const { agent, number } = await textingTeam(server);
@@ -68,7 +72,8 @@ describeWith(CHROMIUM, 'messages and integrations on the website', () => {
   test('the queue survives a restart, sends once when answers are lost, and is cleared at sign-out', async () => {
     const { agent, number } = await textingTeam(server);
     const page = await visit(agent, threadPath(number.id, CUSTOMER));
-    const stored = () => page.evaluate<string[]>(`Object.keys(localStorage).filter((name) => name.startsWith('outbox:'))`);
+    const stored = () =>
+      page.evaluate<string[]>(`Object.keys(localStorage).filter((name) => name.startsWith('outbox:'))`);
     let reachesServer = false;
     await page.context().route(`${server.url}/messages`, async (route) => {
       if (reachesServer) await route.fetch();
@@ -87,46 +92,60 @@ describeWith(CHROMIUM, 'messages and integrations on the website', () => {
     await page.context().route(`${server.url}/messages`, (route) => route.abort());
     await send(page, 'Never sent');
     await expect.poll(stored).toHaveLength(1);
-    await agent.send('DELETE', `/me/devices/${(await agent.get('/me/devices')).items.find(({ current }: Json) => !current).id}`);
+    await agent.send(
+      'DELETE',
+      `/me/devices/${(await agent.get('/me/devices')).items.find(({ current }: Json) => !current).id}`,
+    );
     await button(page, 'Sign in').waitFor();
     await expect.poll(stored).toEqual([]);
   });
 
-  test.each([390, 1280])('a new text is announced, read, answered and retried, %i wide', async (width) => {
-    const { agent, number, text, reaches } = await textingTeam(server);
-    const incoming = (body: string, from = CUSTOMER) => smsc().send({ from, to: number.e164, body });
-    await agent.post('/contacts', { name: 'Customer B', phones: ['+442079460111'] });
-    await incoming('Could you call me back about the invoice this afternoon?', '+442079460111');
-    for (let index = 0; index < 54; index++) await text(`Order ${index} is ready to collect.`);
-    await reaches(await text('Your last order has left the warehouse and should be with you tomorrow.'), 'delivered');
-    const page = await visit(agent, '/app/contacts', width);
-    await sees(page, 'Customer B');
-    await expect.poll(() => server.platform.presence.openApps(agent.id)).not.toEqual([]);
-    await incoming('Thanks! Can it come after 2? 🙂');
-    await words(page, /^\+44 20 7946 0958: Thanks/).click();
-    await expect.poll(async () => (await agent.get('/threads/summary')).unread).toBe(1);
+  test.each([390, 1280])(
+    'a new text is announced, read, answered and retried, %i wide',
+    async (width) => {
+      const { agent, number, text, reaches } = await textingTeam(server);
+      const incoming = (body: string, from = CUSTOMER) => smsc().send({ from, to: number.e164, body });
+      await agent.post('/contacts', { name: 'Customer B', phones: ['+442079460111'] });
+      await incoming('Could you call me back about the invoice this afternoon?', '+442079460111');
+      for (let index = 0; index < 54; index++) await text(`Order ${index} is ready to collect.`);
+      await reaches(await text('Your last order has left the warehouse and should be with you tomorrow.'), 'delivered');
+      const page = await visit(agent, '/app/contacts', width);
+      await sees(page, 'Customer B');
+      await expect.poll(() => server.platform.presence.openApps(agent.id)).not.toEqual([]);
+      await incoming('Thanks! Can it come after 2? 🙂');
+      await sees(page, /^\+44 20 7946 0958: Thanks/);
+      await page.goto(`${server.url}/app/messages`);
+      await sees(page, 'Customer B');
+      await screenshot(page, `messages-${width}`);
+      await words(page, '+44 20 7946 0958').click();
+      await expect.poll(async () => (await agent.get('/threads/summary')).unread).toBe(1);
 
-    smsc().failTextsTo(CUSTOMER, true);
-    await send(page, 'Yes, between 2 and 5.');
-    await sees(page, 'The carrier could not deliver it.');
-    smsc().failTextsTo(CUSTOMER, false);
-    await composer(page).fill('A draft that is long enough to need a second line on a small phone.');
-    await expect.poll(async () => (await button(page, 'Retry').boundingBox())!.y < (await composer(page).boundingBox())!.y).toBe(true);
-    await screenshot(page, `thread-${width}`);
-    await button(page, 'Retry').click();
-    await expect.poll(() => sentFrom(number).at(-1)).toMatchObject({ body: 'Yes, between 2 and 5.', state: 'delivered' });
+      smsc().failTextsTo(CUSTOMER, true);
+      await send(page, 'Yes, between 2 and 5.');
+      await sees(page, 'The carrier could not deliver it.');
+      smsc().failTextsTo(CUSTOMER, false);
+      await composer(page).fill('A draft that is long enough to need a second line on a small phone.');
+      await expect
+        .poll(async () => (await button(page, 'Retry').boundingBox())!.y < (await composer(page).boundingBox())!.y)
+        .toBe(true);
+      await screenshot(page, `thread-${width}`);
+      await button(page, 'Retry').click();
+      await expect
+        .poll(() => sentFrom(number).at(-1))
+        .toMatchObject({ body: 'Yes, between 2 and 5.', state: 'delivered' });
 
-    await page.mouse.move(width - 150, 300);
-    await expect.poll(async () => (await page.mouse.wheel(0, -1500), words(page, 'Order 0 is ready to collect.').count())).toBe(1);
-    await incoming('STOP');
-    await sees(page, /They texted STOP/);
-    expect(await composer(page).count()).toBe(0);
-    await button(page, 'Save contact').click();
-    await page.waitForURL(/contacts\/new\?phone=/);
-    await page.goto(`${server.url}/app/messages`);
-    await sees(page, 'Customer B');
-    await screenshot(page, `messages-${width}`);
-  }, 120_000);
+      await page.mouse.move(width - 150, 300);
+      await expect
+        .poll(async () => (await page.mouse.wheel(0, -1500), words(page, 'Order 0 is ready to collect.').count()))
+        .toBe(1);
+      await incoming('STOP');
+      await sees(page, /They texted STOP/);
+      expect(await composer(page).count()).toBe(0);
+      await button(page, 'Save contact').click();
+      await page.waitForURL(/contacts\/new\?phone=/);
+    },
+    120_000,
+  );
 
   test('a number without SMS has no composer', async () => {
     const { admin } = await server.team({ agents: 0 });
