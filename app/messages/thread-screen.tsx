@@ -1,7 +1,7 @@
 // One conversation.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
@@ -19,6 +19,8 @@ import type { Thread } from '@/shared/model';
 import { isE164, showNumber } from '@/shared/phone';
 import { Composer } from './composer';
 import { MessageBubble } from './message-bubble';
+
+const NEAR_END = 120;
 
 function onAppState(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
@@ -41,6 +43,7 @@ export function ThreadScreen({ numberId, remote }: ScreenProps<'Thread'>) {
   const me = useMe();
   const online = useOnline();
   const list = useRef<FlashListRef<Bubble>>(null);
+  const atEnd = useRef(true);
   const { numbers, query: numbersQuery } = useNumbers();
   const { query, items } = usePagedApi('GET /messages', { query: key });
   const listed = usePagedApi('GET /threads').items.find((other) => threadName(other) === threadName(key));
@@ -87,17 +90,25 @@ export function ThreadScreen({ numberId, remote }: ScreenProps<'Thread'>) {
           {() => <Empty icon="chat" title="No texts yet" message="Write the first one below." />}
         </Loaded>
       ) : (
-        <FlashList
-          ref={list}
-          data={bubbles}
-          keyExtractor={({ id }) => id}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }}
-          onStartReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-          renderItem={({ item, index }) => <MessageBubble bubble={item} previous={bubbles[index - 1]} />}
-        />
+        // The keyboard and a growing composer shrink the list, and must not cover the newest text.
+        <View style={styles.list} onLayout={() => atEnd.current && list.current?.scrollToEnd({ animated: false })}>
+          <FlashList
+            onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+              atEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
+            }}
+            ref={list}
+            data={bubbles}
+            keyExtractor={({ id }) => id}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 }}
+            onStartReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+            renderItem={({ item, index }) => <MessageBubble bubble={item} previous={bubbles[index - 1]} />}
+          />
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

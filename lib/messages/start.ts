@@ -4,8 +4,8 @@ import { showMessage } from 'react-native-flash-message';
 import { type EventOf, onEvent } from '../events/socket';
 import { navigate, usePlace } from '../navigation/navigate';
 import { push } from '../notifications/push';
-import { onSignOut } from '../session/store';
-import { clearOutbox, restoreOutbox } from './outbox';
+import { onSignOut, useSession } from '../session/store';
+import { clearOutbox, flushOutbox, restoreOutbox } from './outbox';
 
 const PREVIEW_LENGTH = 120;
 
@@ -24,6 +24,8 @@ function tell({ message: { numberId, remote }, notice }: EventOf<'message.notice
 export function startMessaging(): void {
   onSignOut(clearOutbox);
   onEvent('ready', () => void restoreOutbox());
+  // The socket may be ready before the app knows who is signed in.
+  useSession.subscribe(() => void flushOutbox());
   onEvent('message.notice', tell);
   void restoreOutbox();
 }
