@@ -89,7 +89,12 @@ export class Carrier {
     try {
       const found = literal ? [literal] : await locate(peer, this.transport);
       if (this.peer !== peer) return;
-      this.facing = await addressFacing(this.keep(found));
+      const servers = this.admit(found);
+      // A server is of no use until we know which address of ours to give it.
+      const facing = await addressFacing(servers[0]);
+      if (this.peer !== peer) return;
+      this.facing = facing;
+      this.servers = servers;
     } catch (error) {
       // The last good answer stays in use.
       this.problem = `${peer.host} can't be found: ${error instanceof Error ? error.message : String(error)}`;
@@ -101,16 +106,15 @@ export class Carrier {
     }
   }
 
-  private keep(found: Server[]): Server {
+  private admit(found: Server[]): [Server, ...Server[]] {
     this.family ??= found.some(({ address }) => isIP(address) === 4) ? 4 : 6;
-    const servers = found.filter(({ address }) => isIP(address) === this.family);
-    if (!servers[0]) throw new Error(`it has no IPv${this.family} address`);
-    this.servers = servers;
+    const [first, ...others] = found.filter(({ address }) => isIP(address) === this.family);
+    if (!first) throw new Error(`it has no IPv${this.family} address`);
     const now = this.timers.now();
-    for (const { address } of servers) this.seenAt.set(address, now);
+    for (const { address } of [first, ...others]) this.seenAt.set(address, now);
     for (const times of [this.seenAt, this.failedAt]) {
       for (const [key, at] of times) if (at < now - REMEMBERED_MS) times.delete(key);
     }
-    return servers[0];
+    return [first, ...others];
   }
 }
