@@ -3,6 +3,9 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseEnv } from 'node:util';
+import { backup, restore } from './backup/archive';
+import { BackupError } from './backup/load';
+import { createLog } from './log';
 import { startServer } from './main';
 import { readSettings, SettingError, type Settings } from './settings';
 import { VERSION } from './version';
@@ -12,6 +15,9 @@ const HELP = `Cloud Phone System ${VERSION}
 Usage: cloud-phone [command]
 
   (no command)   Serve the API and the website
+  doctor         Check the settings and the services that they name
+  backup FILE    Write the database and the recordings to FILE, also while serving
+  restore FILE   Load a backup into a new DATA_DIR or an empty database
   --help         Show this text
   --version      Show the version
 
@@ -46,10 +52,22 @@ async function serve(): Promise<void> {
   await server.close();
 }
 
+async function copyData(command: 'backup' | 'restore', [file, ...extra]: string[]): Promise<number> {
+  if (!file || extra.length > 0) {
+    console.error(`Usage: cloud-phone ${command} FILE`);
+    return 2;
+  }
+  await { backup, restore }[command](loadSettings(), createLog('warn'), file);
+  console.log(command === 'backup' ? `Wrote ${file}. It holds secrets: keep it private.` : `Restored ${file}.`);
+  return 0;
+}
+
 async function run([command, ...rest]: string[]): Promise<number> {
   if (command === undefined) await serve();
   else if (command === '--help' || command === '-h') console.log(HELP);
   else if (command === '--version' || command === '-v') console.log(VERSION);
+  else if (command === 'doctor') return (await (await import('./operations/doctor')).doctor(loadSettings())) ? 0 : 1;
+  else if (command === 'backup' || command === 'restore') return copyData(command, rest);
   else {
     console.error(`Unknown command: ${[command, ...rest].join(' ')}\n\n${HELP}`);
     return 2;
@@ -61,7 +79,8 @@ try {
   process.exit(await run(process.argv.slice(2)));
 } catch (error) {
   // A failed system call, such as a folder that can't be written, says all that is needed in its message.
-  const isPlain = error instanceof SettingError || (error instanceof Error && 'syscall' in error);
+  const isPlain =
+    error instanceof SettingError || error instanceof BackupError || (error instanceof Error && 'syscall' in error);
   console.error(isPlain ? error.message : error);
   process.exit(1);
 }

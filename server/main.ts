@@ -3,6 +3,7 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { Endpoints } from '@/shared/api';
 import { startAccounts } from './accounts';
+import { offerDumps } from './backup/socket';
 import { startCallLog } from './call-log';
 import { startCalls } from './calls';
 import { openTrunk, trunkOptions } from './carrier/sip/trunk';
@@ -34,6 +35,7 @@ import { mediaOptions, startMedia } from './media/engine';
 import { startNumbers } from './numbers';
 import type { NumberSupply } from './numbers/supply';
 import { startMessages } from './messages';
+import { serveMetrics } from './operations/metrics';
 import { packageFile } from './paths';
 import type { Mail, Platform } from './platform';
 import { startPush } from './push';
@@ -64,6 +66,7 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const settings = { ...given, PORT: http.port, PUBLIC_URL: publicUrl };
 
   const { db, pool } = teardown.add(await openDatabase(settings, log, overrides.store));
+  if (!settings.DATABASE_URL) teardown.add(await offerDumps(settings.DATA_DIR, pool, log));
   const keyFor = await loadKeys(db);
   const name = keyFor('cluster name').toString('hex', 0, 6);
   const cluster = teardown.add(
@@ -112,7 +115,9 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
     }),
   );
 
-  const handlers: Partial<Handlers<Endpoints>> = {
+  if (settings.METRICS_PORT) teardown.add(await serveMetrics(settings.METRICS_PORT, { calls, callLog, trunk, media }));
+
+  const handlers: Handlers<Endpoints> = {
     ...accounts.handlers,
     ...numbers.handlers,
     ...dialling.handlers,

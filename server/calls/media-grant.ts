@@ -7,17 +7,20 @@ import type { Platform } from '../platform';
 
 const TOKEN_SECONDS = 15 * 60;
 
+/** coturn's `use-auth-secret` scheme. */
+export function turnCredentials(secret: string, user: string, untilSec: number) {
+  const username = `${untilSec}:${user}`;
+  return { username, credential: createHmac('sha1', secret).update(username).digest('base64') };
+}
+
 export function createMediaGrants({ settings, keyFor }: Platform) {
   const key = keyFor('media token');
 
-  /** coturn's `use-auth-secret` scheme. A relay is renewed with the same credential, so it must outlast a call. */
+  /** A relay is renewed with the same credential, so it must outlast a call. */
   function iceServers(deviceId: string, expiresAt: number): IceServer[] {
-    if (!settings.TURN_URL) return [];
-    const username = `${expiresAt + settings.DIAL_MAX_CALL_MINUTES * 60}:${deviceId}`;
-    const credential = createHmac('sha1', settings.TURN_SECRET ?? '')
-      .update(username)
-      .digest('base64');
-    return [{ urls: settings.TURN_URL, username, credential }];
+    const { TURN_URL, TURN_SECRET = '', DIAL_MAX_CALL_MINUTES } = settings;
+    if (!TURN_URL) return [];
+    return [{ urls: TURN_URL, ...turnCredentials(TURN_SECRET, deviceId, expiresAt + DIAL_MAX_CALL_MINUTES * 60) }];
   }
 
   return {

@@ -2,11 +2,11 @@
 // The lock is a listening socket: it holds while its process is paused, and is free the moment that process dies.
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, readdir, rm, symlink } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { SettingError } from '../settings';
+import { withShortPath } from './short-path';
 
 export class FolderInUseError extends SettingError {}
 
@@ -27,15 +27,12 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const locks = `${folder}.lock`;
   await mkdir(locks, { recursive: true, mode: 0o700 });
   const own = randomBytes(6).toString('hex');
-  // A socket's path is limited to about 100 bytes, so the folder is reached through a short link.
-  const shortcut = join(tmpdir(), `cloud-phone-${own}`);
-  await symlink(locks, shortcut);
   const holder = createServer((probe) => probe.destroy()).unref();
   const unlock = async () => {
     holder.close();
     await rm(join(locks, own), { force: true });
   };
-  try {
+  await withShortPath(locks, async (shortcut) => {
     // Each announces itself before it looks, so of two that start together at least one sees the other.
     await once(holder.listen(join(shortcut, own)), 'listening');
     for (const other of (await readdir(locks)).filter((name) => name !== own)) {
@@ -44,11 +41,9 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
       }
       await rm(join(locks, other), { force: true });
     }
-    return unlock;
-  } catch (error) {
+  }).catch(async (error: unknown) => {
     await unlock();
     throw error;
-  } finally {
-    await rm(shortcut);
-  }
+  });
+  return unlock;
 }

@@ -9,8 +9,10 @@ import { SettingError } from '../settings';
 const MIGRATION_LOCK = 7_268_001;
 const migrations = { migrationsFolder: packageFile('drizzle') };
 
+export const migrationSteps = () => readMigrationFiles(migrations);
+
 /** The time stamp of this release's newest migration. */
-export const schemaVersion = (): number => Math.max(...readMigrationFiles(migrations).map((step) => step.folderMillis));
+export const schemaVersion = (): number => Math.max(...migrationSteps().map((step) => step.folderMillis));
 
 async function storedVersion(client: pg.Client): Promise<number> {
   const journal = await client.query(`select to_regclass('drizzle.__drizzle_migrations') as name`);
