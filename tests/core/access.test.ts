@@ -8,7 +8,15 @@ import { packageFile } from '@/server/paths';
 import { endpoints } from '@/shared/api';
 import { CALLER, takenCall, writeAudio } from '../support/history';
 import { outsidePhone } from '../support/outside-phone';
-import { type ApiClient, type Json, openSocket, startTestServer, type TestMember, type TestServer, uniqueEmail } from '../support/server';
+import {
+  type ApiClient,
+  type Json,
+  openSocket,
+  startTestServer,
+  type TestMember,
+  type TestServer,
+  uniqueEmail,
+} from '../support/server';
 import { openApp } from '../support/test-app';
 import { until } from '../support/until';
 import { addNumber } from './records';
@@ -25,7 +33,10 @@ let invite: (name: string) => Promise<TestMember>;
 const ours: string[] = [];
 const onOurNumbers: string[] = [];
 
-const noted = <Row extends { id: string }>(row: Row, ...lists: string[][]) => (lists.forEach((list) => list.push(row.id)), row);
+const noted = <Row extends { id: string }>(row: Row, ...lists: string[][]) => (
+  lists.forEach((list) => list.push(row.id)),
+  row
+);
 
 /** Each makes a new record in our workspace, so that no attempt depends on another. */
 const make = {
@@ -67,7 +78,10 @@ const offer = async (caller: ApiClient) => {
   const { body } = await caller.send('POST', '/calls/token');
   return { token: body.token ?? '', clientId: 'tab', sessionId: 'one', sdp: 'v=0' };
 };
-const onNumber = (rest: object): Attempt => ({ body: async () => ({ numberId: (await make.number()).id, ...rest }), namesOurs: true });
+const onNumber = (rest: object): Attempt => ({
+  body: async () => ({ numberId: (await make.number()).id, ...rest }),
+  namesOurs: true,
+});
 const nobodys = async () => ({ id: randomUUID() });
 const refused = { gets: 400 };
 
@@ -87,7 +101,10 @@ const ROUTES: Record<string, [least: Rank, attempt?: Attempt]> = {
   'POST /workspaces': ['account', refused],
   'GET /me/devices': ['account'],
   // Someone else's device is unknown to everyone.
-  'DELETE /me/devices/:id': ['account', { of: async () => ({ id: (await people.agent.get('/session')).deviceId }), gets: 404 }],
+  'DELETE /me/devices/:id': [
+    'account',
+    { of: async () => ({ id: (await people.agent.get('/session')).deviceId }), gets: 404 },
+  ],
 
   'GET /me': ['agent'],
   'PATCH /me': ['agent'],
@@ -146,7 +163,10 @@ const ROUTES: Record<string, [least: Rank, attempt?: Attempt]> = {
   'DELETE /contacts/:id': ['agent', { of: make.contact }],
   'GET /contacts/:id/timeline': ['agent', { of: async () => known }],
   'GET /notes': ['agent', { query: () => `contactId=${known.id}` }],
-  'POST /notes': ['assigned', { body: async () => ({ callId: (await make.call()).id, text: 'Note' }), namesOurs: true }],
+  'POST /notes': [
+    'assigned',
+    { body: async () => ({ callId: (await make.call()).id, text: 'Note' }), namesOurs: true },
+  ],
 
   'GET /messages': ['agent'],
   'GET /threads': ['agent'],
@@ -171,7 +191,13 @@ let connector: { id: string };
 beforeAll(async () => {
   server = await startTestServer({ env: { WEBHOOK_ALLOW_PRIVATE: 'true' } });
   const [team, other] = [await server.team(), await server.team({ agents: 0 })];
-  people = { agent: team.agents[1]!, assigned: team.agent, manager: team.manager, admin: team.admin, foreign: other.admin };
+  people = {
+    agent: team.agents[1]!,
+    assigned: team.agent,
+    manager: team.manager,
+    admin: team.admin,
+    foreign: other.admin,
+  };
   [workspaceId, invite] = [team.workspace.id, team.invite];
   ours.push(workspaceId, team.admin.id, team.agent.id, team.admin.email);
   const [call] = [await make.call(), await make.message()];
@@ -181,7 +207,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const leaks = (answer: unknown, secrets: string[]) => secrets.filter((secret) => JSON.stringify(answer).includes(secret));
+const leaks = (answer: unknown, secrets: string[]) =>
+  secrets.filter((secret) => JSON.stringify(answer).includes(secret));
 
 /** A sign-in of its own each time, since an attempt may end it. */
 async function signedInAs(who: Rank | 'foreign'): Promise<ApiClient> {
@@ -226,7 +253,8 @@ describe('routes', () => {
       const refusal = who === 'signed out' ? '401' : who === 'agent' && least === 'assigned' ? '40[34]' : '403';
       const wanted = RANKS.indexOf(who) >= RANKS.indexOf(least) ? allowed : refusal;
       expect.soft(String(status), `as ${who}: ${JSON.stringify(body?.error)}`).toMatch(new RegExp(wanted));
-      if (RANKS.indexOf(who) <= RANKS.indexOf('agent')) expect.soft(leaks(body, who === 'agent' ? onOurNumbers : ours), `as ${who}`).toEqual([]);
+      if (RANKS.indexOf(who) <= RANKS.indexOf('agent'))
+        expect.soft(leaks(body, who === 'agent' ? onOurNumbers : ours), `as ${who}`).toEqual([]);
     }
     const { status, body } = await attemptAs('foreign', route, over);
     if (of || namesOurs) expect.soft(status, 'as another workspace').toBe(404);
@@ -272,8 +300,14 @@ describe('a live call', () => {
     const call = await phone.dial(number.e164);
     const { id } = await app.rings();
     for (const [who, member] of Object.entries(others)) {
-      const tries = [...['answer', 'decline', 'hangup'].map((action) => ['actions', { action }]), ['media', await offer(member)]];
-      for (const [path, body] of tries) await member.send('POST', `/calls/${id}/${path}`, body).then(({ status }) => statuses.push([who, path, status]));
+      const tries = [
+        ...['answer', 'decline', 'hangup'].map((action) => ['actions', { action }]),
+        ['media', await offer(member)],
+      ];
+      for (const [path, body] of tries)
+        await member
+          .send('POST', `/calls/${id}/${path}`, body)
+          .then(({ status }) => statuses.push([who, path, status]));
       expect((await member.get('/calls/live')).items).toEqual([]);
     }
     expect(statuses.filter(([, , status]) => status !== 403 && status !== 404)).toEqual([]);
@@ -281,17 +315,24 @@ describe('a live call', () => {
     call.hangUp();
     await app.reaches('ended');
 
-    await server.sandbox!.smsc.send(CALLER, number.e164, 'Hello');
+    await server.sandbox!.smsc.send({ from: CALLER, to: number.e164, body: 'Hello' });
     await assigned.post('/calls/emergency', { digits: '999', outcome: 'refused' });
     await assigned.post('/contacts', { name: 'Customer' });
     await assigned.patch('/me', { status: 'away' });
     await assigned.post('/me/ring-test');
 
     const isAboutUs = (event: Json) => event.member?.id !== people.foreign.id;
-    const hearers = (type: string) => Object.keys(sockets).filter((who) => sockets[who].events.some((event) => event.type === type && isAboutUs(event)));
-    await until(() => Object.keys(EVENTS).every((type) => hearers(type).length > 0), () => `Not sent: ${Object.keys(EVENTS).filter((type) => hearers(type).length === 0)}`);
+    const hearers = (type: string) =>
+      Object.keys(sockets).filter((who) =>
+        sockets[who].events.some((event) => event.type === type && isAboutUs(event)),
+      );
+    await until(
+      () => Object.keys(EVENTS).every((type) => hearers(type).length > 0),
+      () => `Not sent: ${Object.keys(EVENTS).filter((type) => hearers(type).length === 0)}`,
+    );
     for (const who of ['assigned', ...Object.keys(others)]) await sockets[who].flush();
-    for (const [type, audience] of Object.entries(EVENTS)) expect.soft(hearers(type).sort(), type).toEqual(audience.toSorted());
+    for (const [type, audience] of Object.entries(EVENTS))
+      expect.soft(hearers(type).sort(), type).toEqual(audience.toSorted());
     expect(leaks(sockets['agent'].events, [id, number.id])).toEqual([]);
     expect(sockets['signed out'].events).toEqual([]);
   });
