@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 
-// eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests read answers freely
+/** Tests read answers freely. */
 export type Json = any;
 
 export async function openSocket(url: string, greeting?: string | object) {
