@@ -30,7 +30,7 @@ function Entry({ entry }: { entry: TimelineEntry }) {
       ];
       return (
         <Row
-          title={call.state === 'completed' ? `${label} call` : label}
+          title={call.state === 'completed' || label === 'Missed' ? `${label} call` : label}
           badge={call.rating && <Stars value={call.rating} size={12} />}
           subtitle={facts.filter(Boolean).join(' · ') || undefined}
           left={<IconTile name={icon} tone={tone} />}

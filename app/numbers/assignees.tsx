@@ -30,13 +30,13 @@ function ReachLines({ member, rings, how }: Reach) {
       </Text>
       {member.forwardMode && (
         <View style={styles.override}>
-          <Tag tone="violet" label={`Own choice: ${MODE_WORDS[member.forwardMode].label}`} />
+          <Tag tone="violet" label={`Override: ${MODE_WORDS[member.forwardMode].label}`} />
           {mayChange && (
             <Button
               small
               variant="plain"
               label="Clear"
-              aria-label={`Clear the own choice of ${member.name}`}
+              aria-label={`Clear the override of ${member.name}`}
               busy={clear.isPending}
               onPress={() => clear.mutate({ params: { id: member.id }, body: { forwardMode: null } })}
             />
@@ -138,4 +138,6 @@ export function Assignees({ number, onChange }: { number: PhoneNumber; onChange:
   );
 }
 
-const styles = StyleSheet.create({ override: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  override: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: 4 },
+});

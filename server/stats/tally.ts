@@ -8,8 +8,10 @@ import { dailyStats, statZones } from './tables';
 /** Holds off other writers of these workspaces' figures until the transaction ends. The order prevents deadlock. */
 async function lock(tx: Database, workspaceIds: string[]): Promise<void> {
   const ordered = [...new Set(workspaceIds)].sort();
+  // In a large workspace the planner overrates the contact look-up, and would compile the insert afresh for each batch.
   await tx.execute(sql`
-    select pg_advisory_xact_lock(hashtextextended('figures:' || id, 0)) from unnest(${sql.param(ordered)}::text[]) id`);
+    select pg_advisory_xact_lock(hashtextextended('figures:' || id, 0)), set_config('jit', 'off', true)
+    from unnest(${sql.param(ordered)}::text[]) id`);
 }
 
 /**

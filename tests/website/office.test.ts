@@ -56,7 +56,7 @@ describeWith(CHROMIUM, 'the office on the website', () => {
     const page = await visit(admin, `numbers/${number.id}`);
     const saved = (settings) => expect.poll(() => admin.get(`/numbers/${number.id}`)).toMatchObject(settings);
     await sees(page, 'Nobody can be reached, so');
-    await button(page, 'Clear the own choice of Agent A').click();
+    await button(page, 'Clear the override of Agent A').click();
     await expect.poll(async () => (await a.get('/me')).forwardMode).toBeNull();
 
     await page.getByRole('textbox', { name: 'Label' }).fill('Sales');
