@@ -35,7 +35,12 @@ export class MediaClient extends Ear {
     this.voice = new Voice((samples, frame) => {
       if (this.isCut || !this.track.isOpen()) return;
       const header = { payloadType: 0, marker: false, sequence: frame, timestamp: frame * FRAME_SAMPLES, ssrc };
-      this.track.sendMessageBinary(buildRtp({ ...header, payload: encodeG711(samples, 'PCMU') }));
+      try {
+        this.track.sendMessageBinary(buildRtp({ ...header, payload: encodeG711(samples, 'PCMU') }));
+      } catch (error) {
+        // The library may close the track on a thread of its own, after the check above.
+        if (this.track.isOpen()) throw error;
+      }
     });
     this.connection.setLocalDescription('offer');
     this.offer = this.connection.localDescription()!.sdp.replace(/^a=(candidate|end-of-candidates).*\r?\n/gm, '');
