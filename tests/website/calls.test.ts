@@ -2,7 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { showNumber } from '@/shared/phone';
-import { skippingClock } from '../calls/office';
+import { skippingClock } from '../support/skipping-clock';
 import { CHROMIUM, pageHearsSound } from '../support/browser';
 import { describeWith } from '../support/programs';
 import { buyNumber } from '../support/test-app';

@@ -1,8 +1,8 @@
 // An agent at the website, with an office around them, for the tests of calling in a browser.
 import { afterAll, afterEach, beforeAll, expect, onTestFinished } from 'vitest';
-import { office, useServer } from '../calls/office';
+import { office } from '../calls/office';
 import { openBrowser, pageHears } from '../support/browser';
-import { PASSWORD } from '../support/server';
+import { PASSWORD, startTestServer } from '../support/server';
 import { TONES } from '../support/tone';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -28,14 +28,16 @@ export const notifications = (page) =>
     all.map(({ title, body, actions }) => ({ title, body, actions: actions.map(({ title }) => title) })))`);
 
 export function useSoftphone({ server: serverOptions = {}, browser: browserOptions = {} } = {}) {
-  const shared = useServer(serverOptions);
+  let server;
+  beforeAll(async () => void (server = await startTestServer(serverOptions)));
+  afterAll(() => server?.close());
   let browser;
   beforeAll(async () => void (browser = await openBrowser(browserOptions)), 300_000);
   afterEach(() => expect(browser.errors.splice(0)).toEqual([]));
   afterAll(() => browser?.close());
 
   async function signIn(member, options = {}) {
-    const page = await browser.signIn(shared.server, { email: member.email, password: PASSWORD }, options);
+    const page = await browser.signIn(server, { email: member.email, password: PASSWORD }, options);
     onTestFinished(() => page.context().close());
     await expect.poll(async () => (await member.get('/me')).appReachable).toBe(true);
     return page;
@@ -43,7 +45,7 @@ export function useSoftphone({ server: serverOptions = {}, browser: browserOptio
 
   /** Agent A is signed in. `settings` are the number's. */
   return async function atDesk({ settings = {}, ...options } = {} as any) {
-    const place = await office(shared.server, settings);
+    const place = await office(server, settings);
     const page = await signIn(place.a, options);
     async function answered() {
       const caller = await place.phone().dial(place.number.e164);
@@ -51,6 +53,6 @@ export function useSoftphone({ server: serverOptions = {}, browser: browserOptio
       await talks(page, caller);
       return caller;
     }
-    return { ...place, server: shared.server, page, signIn, answered };
+    return { ...place, server, page, signIn, answered };
   };
 }
