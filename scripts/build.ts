@@ -5,6 +5,9 @@ import { packageFile } from '../server/paths';
 import { buildWebsite } from './build-website';
 import { bundleServer } from './bundle-server';
 
+// npm must build when it installs from a git URL. Under pnpm, the command that was asked for does.
+if (process.argv.includes('--not-under-pnpm') && process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit();
+
 await mkdir(packageFile('dist'), { recursive: true });
 // Builds that are asked for at once take turns, and the later ones find nothing left to do.
 const release = await lock(packageFile('dist'), {

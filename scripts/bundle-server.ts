@@ -1,5 +1,4 @@
 // Bundles the server's entry points into dist/. Tests use the same bundles for the child process and the thread.
-import { existsSync } from 'node:fs';
 import { build } from 'esbuild';
 import { packageFile } from '../server/paths';
 
@@ -12,7 +11,7 @@ const NODE_ENTRIES = {
 export async function bundleServer(): Promise<void> {
   await build({
     absWorkingDir: packageFile(''),
-    entryPoints: Object.fromEntries(Object.entries(NODE_ENTRIES).filter(([, path]) => existsSync(packageFile(path)))),
+    entryPoints: NODE_ENTRIES,
     outdir: 'dist',
     bundle: true,
     platform: 'node',
@@ -21,7 +20,6 @@ export async function bundleServer(): Promise<void> {
     packages: 'external',
     sourcemap: true,
   });
-  if (!existsSync(packageFile('server/sandbox/page/main.ts'))) return;
   await build({
     absWorkingDir: packageFile(''),
     entryPoints: ['server/sandbox/page/main.ts', 'server/sandbox/page/index.html', 'server/sandbox/page/style.css'],
