@@ -26,9 +26,21 @@ function schemaOf(schema: z.ZodType, io: 'input' | 'output') {
 const json = (schema: object) => ({ content: { 'application/json': { schema } } });
 
 function operationOf(path: string, { summary, access, query, body, reply, socket }: Endpoint) {
-  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string' } }));
-  const { properties = {}, required = [] } = query ? z.toJSONSchema(query, { io: 'input', unrepresentable: 'any' }) : {};
-  const inQuery = Object.entries(properties).map(([name, schema]) => ({ name, in: 'query', required: required.includes(name), schema }));
+  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+    name,
+    in: 'path',
+    required: true,
+    schema: { type: 'string' },
+  }));
+  const { properties = {}, required = [] } = query
+    ? z.toJSONSchema(query, { io: 'input', unrepresentable: 'any' })
+    : {};
+  const inQuery = Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: 'query',
+    required: required.includes(name),
+    schema,
+  }));
   return {
     summary,
     description: `${WHO[access]}${socket ? ' May also be sent over the WebSocket.' : ''}`,

@@ -27,9 +27,13 @@ async function expectWhole(server, email) {
   const admin = await server.login(email);
   expect((await admin.get('/members')).items).toHaveLength(4);
   expect((await admin.get('/numbers')).items).toMatchObject([{ state: 'active', recording: true }]);
-  expect((await admin.get('/contacts?search=zoe')).items).toMatchObject([{ name: 'Zoë Example', tags: ['a,b', '{c}'] }]);
+  expect((await admin.get('/contacts?search=zoe')).items).toMatchObject([
+    { name: 'Zoë Example', tags: ['a,b', '{c}'] },
+  ]);
   expect((await admin.get('/messages')).items).toMatchObject([{ body: 'Thanks for calling' }]);
-  await expect.poll(async () => (await admin.get('/calls')).items.map(({ state }) => state)).toEqual(['completed', 'completed']);
+  await expect
+    .poll(async () => (await admin.get('/calls')).items.map(({ state }) => state))
+    .toEqual(['completed', 'completed']);
   const call = (await admin.get('/calls')).items[1];
   expect(call).toMatchObject({ rating: 4, contactName: 'Zoë Example' });
   expect((await admin.get(`/notes?callId=${call.id}`)).items).toMatchObject([{ text: NOTE }]);
@@ -61,7 +65,10 @@ test('a backup taken while serving restores whole, and never over data in use', 
   // How each release's own backup is made.
   if (process.env.KEEP_BACKUP) copyFileSync(file, process.env.KEEP_BACKUP);
   expect(await cloudPhone(['restore', file], env)).toMatchObject({ code: 0 });
-  expect(await cloudPhone(['restore', file], env)).toMatchObject({ code: 1, output: expect.stringContaining('in use') });
+  expect(await cloudPhone(['restore', file], env)).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('in use'),
+  });
   await expectWhole(await serve(env), email);
 });
 
@@ -95,15 +102,19 @@ test("the first release's backup restores and reads whole", { timeout: 120_000 }
 });
 
 describeWith(POSTGRES, 'backups on PostgreSQL', () => {
-  test('one of the embedded database restores into PostgreSQL, which can be backed up in turn', { timeout: 180_000 }, async () => {
-    const postgres = await startPostgres();
-    onTestFinished(postgres.close);
-    const fresh = async () => ({ DATA_DIR: scratchFolder('backup'), DATABASE_URL: await postgres.createDatabase() });
-    const [first, second] = [await fresh(), await fresh()];
-    const email = await expectFirstRelease(first);
-    const file = join(first.DATA_DIR, 'backup.tar.gz');
-    expect(await cloudPhone(['backup', file], first)).toMatchObject({ code: 0 });
-    expect(await cloudPhone(['restore', file], second)).toMatchObject({ code: 0 });
-    await expectWhole(await serve(second), email);
-  });
+  test(
+    'one of the embedded database restores into PostgreSQL, which can be backed up in turn',
+    { timeout: 180_000 },
+    async () => {
+      const postgres = await startPostgres();
+      onTestFinished(postgres.close);
+      const fresh = async () => ({ DATA_DIR: scratchFolder('backup'), DATABASE_URL: await postgres.createDatabase() });
+      const [first, second] = [await fresh(), await fresh()];
+      const email = await expectFirstRelease(first);
+      const file = join(first.DATA_DIR, 'backup.tar.gz');
+      expect(await cloudPhone(['backup', file], first)).toMatchObject({ code: 0 });
+      expect(await cloudPhone(['restore', file], second)).toMatchObject({ code: 0 });
+      await expectWhole(await serve(second), email);
+    },
+  );
 });

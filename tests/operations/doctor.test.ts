@@ -9,7 +9,11 @@ import { startTestServer } from '../support/server';
 import { cloudPhone } from './command';
 
 async function diagnose(env) {
-  const { code, output } = await cloudPhone(['doctor'], { DATA_DIR: scratchFolder('doctor'), PORT: String(await freePorts()), ...env });
+  const { code, output } = await cloudPhone(['doctor'], {
+    DATA_DIR: scratchFolder('doctor'),
+    PORT: String(await freePorts()),
+    ...env,
+  });
   const lines = output.trim().split('\n');
   return { code, line: (name) => lines.find((line) => line.slice(6).startsWith(name)) };
 }
@@ -23,13 +27,18 @@ function stockFile(text) {
 test('with no settings it passes, and says what going live still needs', async () => {
   const { code, line } = await diagnose({});
   expect(code).toBe(0);
-  for (const name of ['SIP trunk', 'Texts', 'Mail', 'Push', 'TURN', 'Website']) expect(line(name)).toMatch(/^note .* Set /);
+  for (const name of ['SIP trunk', 'Texts', 'Mail', 'Push', 'TURN', 'Website'])
+    expect(line(name)).toMatch(/^note .* Set /);
 });
 
 test('it passes a trunk, an SMSC and a stock file that work', async () => {
   const [carrier, other] = [await startTestCarrier(), await startTestServer()];
   onTestFinished(() => Promise.all([carrier.close(), other.close()]));
-  const { code, line } = await diagnose({ ...carrier.env, SMPP_URL: other.sandbox!.smsc.url, NUMBER_STOCK: stockFile('+442079460100,4.00,yes,yes') });
+  const { code, line } = await diagnose({
+    ...carrier.env,
+    SMPP_URL: other.sandbox!.smsc.url,
+    NUMBER_STOCK: stockFile('+442079460100,4.00,yes,yes'),
+  });
   expect(['SIP trunk', 'Texts', 'Numbers'].map((name) => line(name)?.slice(0, 2))).toEqual(['ok', 'ok', 'ok']);
   expect(code).toBe(0);
 });
@@ -56,10 +65,15 @@ test('it fails each service that is down, naming the setting and no password', a
 describeWith({ turnserver: 'coturn' }, 'doctor with coturn', () => {
   test('it tells the right TURN secret from a wrong one', async () => {
     const [port, folder] = [await freePorts(), scratchFolder('coturn')];
-    const flags = '-n -L 127.0.0.1 -E 127.0.0.1 --no-tls --no-dtls --no-cli --use-auth-secret --static-auth-secret=right -r test -l stdout';
+    const flags =
+      '-n -L 127.0.0.1 -E 127.0.0.1 --no-tls --no-dtls --no-cli --use-auth-secret --static-auth-secret=right -r test -l stdout';
     launch('turnserver', [...flags.split(' '), '-p', port, '--pidfile=pid', '--db=db'], folder);
-    const withSecret = async (TURN_SECRET) => (await diagnose({ TURN_URL: `turn:127.0.0.1:${port}?transport=tcp`, TURN_SECRET })).line('TURN');
-    expect(await Promise.all(['right', 'wrong'].map(withSecret))).toEqual([expect.stringMatching(/^ok/), expect.stringMatching(/^FAIL/)]);
+    const withSecret = async (TURN_SECRET) =>
+      (await diagnose({ TURN_URL: `turn:127.0.0.1:${port}?transport=tcp`, TURN_SECRET })).line('TURN');
+    expect(await Promise.all(['right', 'wrong'].map(withSecret))).toEqual([
+      expect.stringMatching(/^ok/),
+      expect.stringMatching(/^FAIL/),
+    ]);
   });
 });
 
