@@ -1,13 +1,15 @@
 // What draws each route. A screen's code is loaded when it is first opened.
-import { type ComponentType, lazy } from 'react';
+import { type FunctionComponent, lazy, type ReactNode } from 'react';
 import type { RouteName, ScreenProps } from '@/lib/navigation/routes';
 
-const screen = <Name extends string, Props>(
-  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
-  name: Name,
-) => lazy(async () => ({ default: (await load())[name] }));
+type Loader<Name extends string, Props> = () => Promise<Record<Name, (props: Props) => ReactNode>>;
 
-export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
+const screen = <Name extends string, Props = object>(
+  load: Loader<NoInfer<Name>, NoInfer<Props>>,
+  name: Name,
+): FunctionComponent<Props> => lazy(async () => ({ default: (await load())[name] })) as FunctionComponent<Props>;
+
+export const SCREENS: { [Name in RouteName]: FunctionComponent<ScreenProps<Name>> } = {
   // Accounts
   SignIn: screen(() => import('./auth/sign-in-screen'), 'SignInScreen'),
   Register: screen(() => import('./auth/register-screen'), 'RegisterScreen'),
@@ -15,6 +17,10 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
   ResetPassword: screen(() => import('./auth/password-screens'), 'ResetPasswordScreen'),
   CreateWorkspace: screen(() => import('./auth/create-workspace-screen'), 'CreateWorkspaceScreen'),
   Connect: screen(() => import('./auth/connect-screen'), 'ConnectScreen'),
+  More: screen(() => import('./more/more-screen'), 'MoreScreen'),
+  Team: screen(() => import('./team/team-screen'), 'TeamScreen'),
+  Profile: screen(() => import('./profile/profile-screen'), 'ProfileScreen'),
+  Workspace: screen(() => import('./profile/workspace-screen'), 'WorkspaceScreen'),
   NotFound: screen(() => import('./navigation/not-found-screen'), 'NotFoundScreen'),
 
   // Calling

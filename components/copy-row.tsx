@@ -8,7 +8,10 @@ import { Text } from './text';
 
 export function CopyRow({ text }: { text: string }) {
   const copy = () =>
-    setStringAsync(text).then((done) => (done ? flash('Copied') : flashError('Select the text and copy it.')), flashError);
+    setStringAsync(text).then(
+      (done) => (done ? flash('Copied') : flashError('Select the text and copy it.')),
+      flashError,
+    );
   return (
     <Card style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingRight: 8 }}>
       <View style={{ flex: 1 }}>

@@ -7,7 +7,8 @@ import { packageFile } from '../server/paths';
 /** `margin` shrinks the mark into the part that a launcher's mask leaves. With no `corner` the ground is clear. */
 function drawing({ corner, margin = 0 }: { corner?: number; margin?: number }): string {
   const side = 64 + 2 * margin;
-  const ground = corner === undefined ? '' : `<rect width="${side}" height="${side}" rx="${corner}" fill="${LOGO.ground}"/>`;
+  const ground =
+    corner === undefined ? '' : `<rect width="${side}" height="${side}" rx="${corner}" fill="${LOGO.ground}"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${side} ${side}"><mask id="cloud"><path d="${LOGO.cloud}" fill="#fff"/><path d="${LOGO.voice}" stroke="#000" stroke-width="3.2" stroke-linecap="round"/></mask>${ground}<rect width="64" height="64" fill="#fff" mask="url(#cloud)" transform="translate(${margin} ${margin})"/></svg>\n`;
 }
 

@@ -24,7 +24,7 @@ const Forbidden = ({ title }: { title: string }) => (
 export function RouteView({ name, params, active, back, reachesBottom }: Place & Pane) {
   const role = useSession(({ session }) => session?.member?.role);
   const pane = useMemo(() => ({ active, back, reachesBottom }), [active, back, reachesBottom]);
-  const Drawn = (SCREENS[name] ?? SCREENS.NotFound) as ComponentType<object>;
+  const Drawn = SCREENS[name] as ComponentType<object>;
   return (
     <PaneContext value={pane}>
       <Boundary>

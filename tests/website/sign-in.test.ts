@@ -45,7 +45,10 @@ describeWith(CHROMIUM, 'the way in', () => {
     await button(page, 'Save password').click();
     await button(page, 'Sign in').waitFor();
     await signIn(page, email, PASSWORD);
-    await page.getByRole('alert').filter({ hasText: /wrong|match|incorrect|right/i }).waitFor();
+    await page
+      .getByRole('alert')
+      .filter({ hasText: /wrong|match|incorrect|right/i })
+      .waitFor();
     await signIn(page, email, 'another long password');
     await isAt(page, '/app/calls');
     expect(browser.errors).toEqual([]);
