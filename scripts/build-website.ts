@@ -11,7 +11,7 @@ import { packageFile } from '../server/paths';
 
 const SOURCES = [
   ...['app', 'components', 'constants', 'hooks', 'lib', 'shared', 'public', 'assets/fonts', 'assets/images'],
-  ...['index.ts', 'app.config.ts', 'package.json', 'pnpm-lock.yaml', 'scripts/build-website.ts'],
+  ...['index.ts', 'app.config.ts', 'metro.config.cjs', 'package.json', 'pnpm-lock.yaml', 'scripts/build-website.ts'],
 ].map(packageFile);
 const WEBSITE = packageFile('dist/web');
 const DRAFT = packageFile('dist/web-draft');
