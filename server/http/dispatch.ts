@@ -38,7 +38,7 @@ export function answerToError(error: unknown, log: Logger, route: string): Answe
 
 const createsRecord = (route: Route) => /^POST \/\w+$/.test(route);
 
-export function dispatcher(directory: FullDirectory, handlers: Partial<Handlers<Endpoints>>, log: Logger): Dispatch {
+export function dispatcher(directory: FullDirectory, handlers: Handlers<Endpoints>, log: Logger): Dispatch {
   return async (route, token, readInput, transport) => {
     const endpoint: Endpoint = endpoints[route];
     try {
@@ -47,8 +47,7 @@ export function dispatcher(directory: FullDirectory, handlers: Partial<Handlers<
       // Again, since a body can be sent slowly enough to outlast a removal.
       const caller = await admit(directory, endpoint.access, token);
       const input = checkInput(route, endpoint, raw);
-      const handler = handlers[route] as ((input: object) => unknown) | undefined;
-      if (!handler) throw new ApiError(501, 'unavailable', 'This server does not offer that.');
+      const handler = handlers[route] as (input: object) => unknown;
       const body = await handler({ ...caller, ...transport, ...input });
       return endpoint.reply ? { status: createsRecord(route) ? 201 : 200, body } : { status: 204, body: null };
     } catch (error) {

@@ -103,7 +103,7 @@ const ROUTES: Record<string, [least: Rank, attempt?: Attempt]> = {
   // Someone else's device is unknown to everyone.
   'DELETE /me/devices/:id': [
     'account',
-    { of: async () => ({ id: (await people.agent.get('/session')).deviceId }), gets: 404 },
+    { of: async () => ({ id: (await (await make.member()).get('/session')).deviceId }), gets: 404 },
   ],
 
   'GET /me': ['agent'],
@@ -130,7 +130,13 @@ const ROUTES: Record<string, [least: Rank, attempt?: Attempt]> = {
   'GET /numbers/:id': ['assigned', { of: make.number }],
   'GET /numbers/:id/greeting': ['assigned', { of: make.number }],
   'POST /numbers/:id/greeting/playback': ['assigned', { of: make.number }],
-  'PATCH /numbers/:id': ['manager', { of: make.number }],
+  'PATCH /numbers/:id': [
+    'manager',
+    {
+      of: make.number,
+      body: async () => ({ assignees: [(await make.member()).id, people.manager.id, people.admin.id] }),
+    },
+  ],
   'GET /numbers/available': ['admin', { query: () => 'country=US' }],
   'POST /numbers': ['admin', refused],
   'DELETE /numbers/:id': ['admin', { of: make.number }],
@@ -174,7 +180,8 @@ const ROUTES: Record<string, [least: Rank, attempt?: Attempt]> = {
   'POST /messages': ['assigned', onNumber({ remote: '+447400000003', body: 'Hello' })],
   'GET /messages/:id': ['assigned', { of: make.message }],
   'POST /messages/:id/retry': ['assigned', { of: make.message }],
-  'POST /threads/read': ['assigned', onNumber({ remote: CALLER })],
+  // It marks only what the caller may see, and is otherwise a 204 with no effect: see "a live call" below.
+  'POST /threads/read': ['agent', { body: onNumber({ remote: CALLER }).body }],
 
   'GET /integrations': ['admin'],
   'POST /integrations': ['admin', refused],
@@ -316,6 +323,10 @@ describe('a live call', () => {
     await app.reaches('ended');
 
     await server.sandbox!.smsc.send({ from: CALLER, to: number.e164, body: 'Hello' });
+    await app.socket.next('message.notice');
+    for (const member of [others.agent, others.foreign])
+      await member.send('POST', '/threads/read', { numberId: number.id, remote: CALLER });
+    expect(await assigned.get('/threads/summary')).toMatchObject({ unread: 1 });
     await assigned.post('/calls/emergency', { digits: '999', outcome: 'refused' });
     await assigned.post('/contacts', { name: 'Customer' });
     await assigned.patch('/me', { status: 'away' });
