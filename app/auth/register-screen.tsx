@@ -8,6 +8,7 @@ import { useApi, useChange } from '@/hooks/use-api';
 import { useServer } from '@/hooks/use-workspace';
 import { isPassing } from '@/lib/api/api-error';
 import { deviceName } from '@/lib/device/name';
+import { spendLink } from '@/lib/navigation/admission';
 import { replace } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { signIn } from '@/lib/session/lifecycle';
@@ -26,8 +27,7 @@ function RegisterForm({ invitation, invited }: { invitation?: string; invited?: 
   const register = useChange('POST /auth/register', {
     form: true,
     onSuccess: ({ token }) => {
-      // Leaving the link's URL first means that the new account is let in, not shown a used invitation.
-      replace('SignIn');
+      spendLink();
       return signIn(token);
     },
   });

@@ -23,12 +23,23 @@ export function intend(place: Place | undefined): void {
   intended = place;
 }
 
+let linkSpent = false;
+
+/** After registering, the URL still names the used link, and the navigator's next start must pass it over. */
+export function spendLink(): void {
+  linkSpent = true;
+}
+
 export function home(): Place {
   const standing = standingOf(useSession.getState());
   return (standing === 'member' && intended) || HOMES[standing];
 }
 
 export function admit(place: Place): Place {
+  if (linkSpent) {
+    linkSpent = false;
+    return home();
+  }
   const state = useSession.getState();
   const needed = NEEDS[ROUTES[place.name].audience];
   if (needed === null || needed === standingOf(state)) return place;

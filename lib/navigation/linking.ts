@@ -1,5 +1,11 @@
 // Turns URLs into screens and back. The website's are /app/PATH, and the phone app also opens cloudphone://PATH.
-import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { APP_SCHEME } from '@/shared/push';
 import { admit, home } from './admission';
@@ -11,7 +17,7 @@ const pathsOf = (names: readonly RouteName[]) => Object.fromEntries(names.map((n
 
 const config = {
   screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(ROUTE_NAMES.filter((name) => !TABS.includes(name))) },
-};
+} as LinkingOptions<ParamListBase>['config'];
 
 const stateOf = (place: Place) => ({
   routes: [TABS.includes(place.name) ? { name: 'Tabs', state: { routes: [place] } } : place],
@@ -27,7 +33,7 @@ export function placeAt(url: string): Place {
 
 let launched = false;
 
-export const linking: LinkingOptions<Record<string, object | undefined>> = {
+export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [SCHEME, 'https://*', 'http://*'],
   config,
   getStateFromPath: (url) => stateOf(placeAt(url)),
