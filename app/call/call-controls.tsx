@@ -57,7 +57,15 @@ export function CallControls({ call, size, keypad, onKeypad }: CallControlsProps
         />
       </View>
       <View style={[styles.row, { gap: size * 0.3 }]}>
-        <ControlButton size={size} icon="dialpad" label="Keypad" aria-expanded={keypad} on={keypad && 'primary'} disabled={!takesDigits(live)} onPress={onKeypad} />
+        <ControlButton
+          size={size}
+          icon="dialpad"
+          label="Keypad"
+          aria-expanded={keypad}
+          on={keypad && 'primary'}
+          disabled={!takesDigits(live)}
+          onPress={onKeypad}
+        />
         <ControlButton
           size={size}
           icon="swap-calls"

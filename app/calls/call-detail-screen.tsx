@@ -59,6 +59,7 @@ function Summary({ call }: { call: CallDetail }) {
         {returnable && (
           <Button
             label="Call back"
+            style={styles.wide}
             icon="call"
             tone="success"
             disabled={!online}
@@ -68,6 +69,7 @@ function Summary({ call }: { call: CallDetail }) {
         {dialable && numberId && textable && (
           <Button
             label="Message"
+            style={styles.half}
             icon="chat"
             variant="tinted"
             onPress={() => navigate('Thread', { numberId, remote: dialable })}
@@ -76,6 +78,7 @@ function Summary({ call }: { call: CallDetail }) {
         {contactId && (
           <Button
             label="Contact"
+            style={styles.half}
             icon="person"
             variant="tinted"
             tone="violet"
@@ -85,6 +88,7 @@ function Summary({ call }: { call: CallDetail }) {
         {!contactId && dialable && (
           <Button
             label="Save contact"
+            style={styles.half}
             icon="person-add"
             variant="tinted"
             tone="violet"
@@ -128,6 +132,8 @@ export function CallDetailScreen({ id }: ScreenProps<'CallDetail'>) {
 }
 
 const styles = StyleSheet.create({
+  wide: { width: '100%' },
+  half: { flex: 1 },
   hero: { alignItems: 'center', gap: 6, paddingTop: 8 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: 10 },
 });

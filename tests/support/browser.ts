@@ -92,7 +92,7 @@ export async function openBrowser({ microphone = TONES.agent as number | false, 
   async function open(url: string, { width = 1280, height = width < 900 ? 844 : 800, ...rest }: PageOptions = {}) {
     const context = await browser.newContext({ viewport: { width, height }, locale: 'en-GB', ...rest });
     context.setDefaultTimeout(2 * PATIENCE_MS);
-    context.on('weberror', (failure) => errors.push(String(failure.error().stack)));
+    context.on('weberror', (failure) => errors.push(failure.error().stack || failure.error().message));
     await context.addInitScript(TAP);
     const page = await context.newPage();
     await page.goto(url);
