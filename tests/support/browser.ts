@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { chromium, type Page } from 'playwright-core';
 import { buildWav } from '@/server/media/wav';
 import { packageFile } from '@/server/paths';
-import { findProgram } from './programs';
+import { findProgram } from './find-program';
 import { TONES } from './tone';
 import { PATIENCE_MS, until } from './until';
 import { buildWebsite } from './website';
@@ -13,7 +13,7 @@ import { buildWebsite } from './website';
 /** For `describeWith`. */
 export const CHROMIUM = { chromium: 'chromium' };
 
-const QUIET_FLAGS = [
+export const QUIET_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
@@ -74,6 +74,15 @@ const TAP = `(() => {
   };
 })()`;
 
+type Account = { email: string; password: string };
+
+export async function submitSignIn(page: Page, { email, password }: Account) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.waitForURL((url) => !url.pathname.endsWith('/sign-in'));
+}
+
 /** `microphone` is the tone that it plays, or false for a browser that refuses access to it. */
 export async function openBrowser({ microphone = TONES.agent as number | false, website = true } = {}) {
   if (website) await buildWebsite();
@@ -102,14 +111,11 @@ export async function openBrowser({ microphone = TONES.agent as number | false, 
   /** Signs in through the form, then goes to `path` if one is given. */
   async function signIn(
     server: { url: string },
-    { email, password }: { email: string; password: string },
+    account: Account,
     { path, ...options }: PageOptions & { path?: string } = {},
   ) {
     const page = await open(`${server.url}/app/sign-in`, options);
-    await page.getByLabel('E-mail', { exact: true }).fill(email);
-    await page.getByLabel('Password', { exact: true }).fill(password);
-    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-    await page.waitForURL((url) => !url.pathname.endsWith('/sign-in'));
+    await submitSignIn(page, account);
     if (path) await page.goto(server.url + path);
     return page;
   }

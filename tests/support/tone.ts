@@ -39,9 +39,13 @@ const windowsOf = (samples: Int16Array, size: number) =>
 
 export const isSilent = (samples: Int16Array) => windowsOf(samples, FRAME_SAMPLES).every((w) => power(w) < QUIET_POWER);
 
+/** Whether the tone is a good part of this one stretch of sound. */
+export const holdsTone = (window: Int16Array, hertz: number) =>
+  powerAt(window, hertz) > Math.max(QUIET_POWER, 0.3 * power(window));
+
 /** Whether the tone fills at least 200 ms of the samples, alone or mixed with one other. */
 export function hasTone(samples: Int16Array, hertz: number) {
-  const holds = (window: Int16Array) => powerAt(window, hertz) > Math.max(QUIET_POWER, 0.3 * power(window));
+  const holds = (window: Int16Array) => holdsTone(window, hertz);
   // Short windows survive lost packets; long ones tell the tone from its neighbours and from a vowel.
   return windowsOf(samples, WINDOW / 2).filter(holds).length >= 4 && windowsOf(samples, WINDOW).some(holds);
 }
