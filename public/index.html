@@ -35,7 +35,7 @@
       * {
         scrollbar-width: thin;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #3d7fff;
       }
       @media (prefers-color-scheme: dark) {
