@@ -1,7 +1,7 @@
 // Placing, answering and logging calls on the website, with a tone heard at each end.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { showNumber } from '@/shared/phone';
+import { readNumber, showNumber } from '@/shared/phone';
 import { skippingClock } from '../support/skipping-clock';
 import { CHROMIUM, pageHearsSound } from '../support/browser';
 import { describeWith } from '../support/programs';
@@ -94,7 +94,7 @@ describeWith(CHROMIUM, 'calls on the website', () => {
     await button(page, 'Call').click();
     await page
       .getByRole('alert')
-      .filter({ hasText: /digit|short/ })
+      .filter({ hasText: readNumber('0123', 'GB').problem })
       .waitFor();
     for (const [status, words] of [
       [486, 'Line busy'],
