@@ -22,7 +22,7 @@ export function Rail({ narrow }: { narrow: boolean }) {
   const here = usePlace(({ place }) => place?.name);
   const groups = [useDestinations(DAILY), useDestinations(OFFICE)];
 
-  const link = (name: RouteName, label: string) => {
+  const link = (name: RouteName, label?: string) => {
     const current = here !== undefined && lineage(here).includes(name);
     return {
       current,
@@ -52,7 +52,7 @@ export function Rail({ narrow }: { narrow: boolean }) {
         {groups.map((group, index) => (
           <View key={index} style={[styles.group, index > 0 && styles.parted, { borderColor: theme.border }]}>
             {group.map(({ name, title, icon, count }) => {
-              const { current, press } = link(name, count ? `${title}, ${count} unread` : title);
+              const { current, press } = link(name, count ? `${title} ${count} unread` : undefined);
               return (
                 <Press key={name} {...press}>
                   <Icon name={icon} size={22} color={current ? 'primary' : 'muted'} />
@@ -74,16 +74,14 @@ export function Rail({ narrow }: { narrow: boolean }) {
         ))}
       </ScrollView>
       <View style={[styles.group, styles.parted, { borderColor: theme.border }]}>
-        <Press {...link('Profile', 'Profile').press}>
+        <Press {...link('Profile').press}>
           <Avatar name={me.name} size={36} status={me.status} />
-          {!narrow && (
-            <View style={styles.grow}>
-              <Text size={14} weight={600} numberOfLines={1}>
-                {me.name}
-              </Text>
-              <Text variant="small">{STATUS_LOOKS[me.status].label}</Text>
-            </View>
-          )}
+          <View style={!narrow && styles.grow}>
+            <Text size={narrow ? 11 : 14} weight={600}>
+              Profile
+            </Text>
+            {!narrow && <Text variant="small">{STATUS_LOOKS[me.status].label}</Text>}
+          </View>
         </Press>
       </View>
     </View>

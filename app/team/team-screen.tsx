@@ -10,6 +10,7 @@ import { Tag } from '@/components/tag';
 import { ROLE_LABELS, STATUS_LOOKS } from '@/constants/labels';
 import type { Tone } from '@/constants/theme';
 import { useMe, useMembers } from '@/hooks/use-workspace';
+import { liveStatus } from '@/lib/dashboard/figures';
 import type { Member, Role } from '@/shared/model';
 import { InviteSheet } from './invite-sheet';
 import { MemberSheet } from './member-sheet';
@@ -29,9 +30,13 @@ export function TeamScreen() {
     <Row
       key={member.id}
       title={member.active ? `${member.name}${member.id === me.id ? ' (you)' : ''}` : member.email}
-      subtitle={member.active ? `${STATUS_LOOKS[member.status].label} · ${member.email}` : 'Has not joined yet'}
+      subtitle={member.active ? `${STATUS_LOOKS[liveStatus(member)].label} · ${member.email}` : 'Has not joined yet'}
       left={
-        member.active ? <Avatar name={member.name} status={member.status} /> : <Avatar name={null} tone="neutral" />
+        member.active ? (
+          <Avatar name={member.name} status={liveStatus(member)} />
+        ) : (
+          <Avatar name={null} tone="neutral" />
+        )
       }
       right={<Tag label={ROLE_LABELS[member.role]} tone={ROLE_TONES[member.role]} />}
       chevron={admin}
