@@ -16,6 +16,7 @@ interface KeyGridProps {
 
 export function KeyGrid({ size, onKey, onPlus }: KeyGridProps) {
   const theme = useTheme();
+  const lettered = (key: string) => size >= 60 && /\d/.test(key);
   const face = {
     width: size,
     height: size,
@@ -28,29 +29,34 @@ export function KeyGrid({ size, onKey, onPlus }: KeyGridProps) {
       {ROWS.map((row) => (
         <View key={row} style={[styles.row, { gap: size * 0.28 }]}>
           {[...row].map((key) => (
-            <Press
-              key={key}
-              aria-label={key}
-              onPress={() => onKey(key)}
-              onLongPress={key === '0' ? onPlus : undefined}
-              style={[styles.key, face]}
-            >
-              <Text size={size < 64 ? 22 : 28} weight={300} allowFontScaling={false} selectable={false}>
-                {key}
-              </Text>
-              {size >= 60 && /\d/.test(key) && (
-                <Text
-                  size={11}
-                  weight={600}
-                  color="muted"
-                  allowFontScaling={false}
-                  selectable={false}
-                  style={styles.letters}
-                >
-                  {key === '0' && !onPlus ? '' : LETTERS[Number(key)]}
+            <View key={key}>
+              <Press
+                aria-label={key}
+                onPress={() => onKey(key)}
+                onLongPress={key === '0' ? onPlus : undefined}
+                style={[styles.key, face, lettered(key) && styles.raised]}
+              >
+                <Text size={size < 64 ? 22 : 28} weight={300} allowFontScaling={false} selectable={false}>
+                  {key}
                 </Text>
+              </Press>
+              {/* Outside the button, whose name is the digit alone. */}
+              {lettered(key) && (
+                <View aria-hidden pointerEvents="none" style={styles.letters}>
+                  <Text
+                    center
+                    size={11}
+                    weight={600}
+                    color="muted"
+                    allowFontScaling={false}
+                    selectable={false}
+                    style={styles.spaced}
+                  >
+                    {key === '0' && !onPlus ? '' : LETTERS[Number(key)]}
+                  </Text>
+                </View>
               )}
-            </Press>
+            </View>
           ))}
         </View>
       ))}
@@ -61,5 +67,7 @@ export function KeyGrid({ size, onKey, onPlus }: KeyGridProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
   key: { alignItems: 'center', justifyContent: 'center' },
-  letters: { height: 15, marginTop: -4, letterSpacing: 1.2 },
+  raised: { paddingBottom: 11 },
+  letters: { position: 'absolute', top: '50%', left: 0, right: 0, marginTop: 8 },
+  spaced: { letterSpacing: 1.2 },
 });
