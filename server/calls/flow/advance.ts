@@ -20,11 +20,11 @@ import { act, type Seated } from './controls';
 import { outsidePartyLeft, settleConversation } from './conversation';
 import { endCall, settleVoicemail } from './ending';
 import type { Effect, FlowEvent } from './events';
-import { dropLeg, say, words } from './legs';
+import { dropLeg, warnOfCap } from './legs';
 import { confirmingKey, keysRanOut, phonePickedUp, talkingKey } from './own-phone';
 import { menuKey, numberVetted, pinChecked, settleMenu, type Visit } from './phone-menu';
 import { takeClaim, turnOf } from './ring-plan';
-import { carryOnWithout, leaveSeat, takeSeat } from './seats';
+import { carryOnWithout, endConsultation, leaveSeat, takeSeat } from './seats';
 import type { Flow, Leg, World } from './state';
 
 /** A SIP leg that should be sending audio and has sent none for this long is dead. */
@@ -92,7 +92,8 @@ function settleLeg(context: Context, leg: Leg): void {
     );
   }
   if (leg.state !== 'connected') return;
-  if (due(context, leg.cutAt)) return endCall(context, 'cap_reached', 'goodbye');
+  if (due(context, leg.cutAt))
+    return leg.seat === 'consult' ? endConsultation(context, true) : endCall(context, 'cap_reached', 'goodbye');
   if (leg.silentSince !== null && !leg.paused && due(context, leg.silentSince + DEAD_MEDIA_MS))
     return loseHolder(context, leg);
   const seated = seatedAt(flow, leg);
@@ -237,16 +238,10 @@ function handleOnLeg(
       return endCall(context, event.refusal.code === 'cap_reached' ? 'cap_reached' : 'blocked', 'not_allowed');
     }
     case 'cap_near':
-      if (leg.state !== 'connected' || leg.cutAt !== null) return;
+      // The gate says this once, and may say it to a phone that still waits for its key.
+      if (leg.state === 'leaving' || leg.cutAt !== null) return;
       leg.cutAt = world.now + CAP_WARNING_MS;
-      note(context, { type: 'cap_warning' });
-      for (const [name] of seatsOf(flow)) {
-        const holder = holderOf(flow, name);
-        if (!holder?.memberId) continue;
-        notify(context, holder.memberId, 'cap_warning');
-        say(context, holder, words('cap_warning'));
-      }
-      return;
+      return leg.state === 'connected' ? warnOfCap(context) : undefined;
     case 'quality': {
       const seated = seatedAt(flow, leg);
       if (seated && leg.kind === 'app') seated.seat.poorNetwork = event.poor;

@@ -47,7 +47,7 @@ function voiceOf(flow: Flow, name: SeatName, holdApplies = true): Source {
     if (leg.progress === 'early_media' && isFlowing(flow, leg)) return { kind: 'leg', legId: leg.id };
     return leg.progress === 'none' ? SILENCE : RINGBACK;
   }
-  if (seat.hunt?.reason === 'rescue') return RECONNECTING;
+  if (seat.hunt && seat.lostAt !== null) return RECONNECTING;
   if ((seat.holding && holdApplies) || seat.choosing) return MUSIC;
   return seat.muted ? SILENCE : { kind: 'leg', legId: mediaIdOf(leg) };
 }

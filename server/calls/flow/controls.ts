@@ -39,11 +39,15 @@ export function act(context: Context, { memberId, deviceId, clientId, action }: 
         flow.stage.name === 'call' ? 'This call was answered elsewhere.' : 'This call is no longer ringing.',
       );
     case 'decline':
+      // Silencing a second device must not undo the Accept that is on its way in another.
+      if (app?.state === 'accepting' && app.clientId !== clientId && !holder) return;
       return decline(
         context,
         own.filter((leg) => leg !== holder),
       );
     case 'hangup':
+      // Hang up in an app means it, even in the middle of a move from the phone.
+      if (holder?.kind === 'phone' && app) dropLeg(context, app, 'cancelled');
       return holder ? leaveSeat(context, holder) : decline(context, own);
     case 'cancel_transfer':
       if (transfer) return bringBack(context, transfer, false);

@@ -31,6 +31,7 @@ export function endCall(context: Context, ending: CallEnding, lastWords?: Prompt
   if (far?.memberId) partOf(flow, far.memberId).how = mirrored(ending);
   flow.seats = { near: emptySeat(), far: emptySeat(), consult: null };
   flow.stage = { name: 'over' };
+  if (flow.phoneCheck?.result === 'ringing') flow.phoneCheck.result = 'no_answer';
   flow.endedAt = world.now;
   flow.ending ??= ending;
   note(context, { type: 'ended', how: flow.ending });

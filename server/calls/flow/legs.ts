@@ -2,7 +2,7 @@
 import type { CallEnding, LegEnding, RingReason } from '@/shared/model';
 import type { Clip } from '../../media/contract';
 import { type Prompt, SPOKEN_CHARACTERS, type SpokenCharacter } from '../../media/prompts';
-import { type Context, mediaIdOf, note, partOf, SECOND } from './context';
+import { type Context, holderOf, mediaIdOf, note, notify, partOf, seatsOf, SECOND } from './context';
 import type { Leg, SeatName } from './state';
 
 const FAREWELL_MS = 15 * SECOND;
@@ -66,11 +66,23 @@ export function dropLeg(context: Context, leg: Leg, how: LegEnding, lastWords?: 
 export function answerLeg(context: Context, leg: Leg): void {
   if (leg.state !== 'ringing') return;
   leg.state = 'connected';
+  // A caller owes no audio while it rings.
+  if (leg.silentSince !== null) leg.silentSince = context.world.now;
   context.effects.push({ type: 'answer', legId: leg.id });
 }
 
 export function say({ flow }: Context, leg: Leg, clips: Clip[]): void {
   leg.sound = { id: `sound${++flow.serial}`, clips };
+}
+
+export function warnOfCap(context: Context): void {
+  note(context, { type: 'cap_warning' });
+  for (const [name] of seatsOf(context.flow)) {
+    const holder = holderOf(context.flow, name);
+    if (!holder?.memberId) continue;
+    notify(context, holder.memberId, 'cap_warning');
+    say(context, holder, words('cap_warning'));
+  }
 }
 
 export const words = (...prompts: Prompt[]): Clip[] => prompts.map((prompt) => ({ prompt }));

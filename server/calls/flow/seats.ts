@@ -1,5 +1,5 @@
 // Taking, keeping and leaving a seat: the end of a hunt, transfers, moves and the rescue of a lost app.
-import type { CallEnding } from '@/shared/model';
+import type { CallEnding, LegEnding } from '@/shared/model';
 import { STALL_MS } from '../../media/contract';
 import {
   type Context,
@@ -14,7 +14,7 @@ import {
   SECOND,
 } from './context';
 import { endCall, sendToVoicemail, stopServing } from './ending';
-import { dropLeg, ringPhone, say, words } from './legs';
+import { dropLeg, ringPhone, say, warnOfCap, words } from './legs';
 import { followPlan, huntMember, newHunt, ringTeam } from './ring-plan';
 import type { Hunt, Leg, Seat, SeatName } from './state';
 
@@ -22,6 +22,8 @@ import type { Hunt, Leg, Seat, SeatName } from './state';
 export const RESCUE_AFTER_MS = 5 * SECOND;
 /** How long after an app's last packet the other party is kept waiting for it. */
 export const LOST_FOR_MS = 30 * SECOND;
+
+const UNPLACED: Partial<Record<LegEnding, CallEnding>> = { blocked: 'blocked', unreachable: 'carrier_failure' };
 
 /** The leg wins its seat. Every rival, and any earlier holder, stops. */
 export function takeSeat(context: Context, leg: Leg): void {
@@ -31,7 +33,8 @@ export function takeSeat(context: Context, leg: Leg): void {
   const earlier = holderOf(flow, leg.seat);
   const from = seat.hunt?.from;
   if (earlier) dropLeg(context, earlier, seat.lostAt === null ? 'moved' : 'connection_lost');
-  for (const rival of contendersFor(flow, leg.seat)) {
+  // "Ring me" reports on the phone too, so there the two are no rivals.
+  for (const rival of flow.stage.name === 'check' ? [] : contendersFor(flow, leg.seat)) {
     if (rival !== leg) dropLeg(context, rival, 'answered_elsewhere', 'taken');
   }
   if (from) partOf(flow, from.memberId).how = 'transferred';
@@ -40,6 +43,7 @@ export function takeSeat(context: Context, leg: Leg): void {
   Object.assign(seat, emptySeat(), kept, { legId: leg.id });
   Object.assign(leg, { state: 'connected', until: null, sound: null, keys: '' });
   note(context, { type: 'answered', memberId: leg.memberId, leg: leg.kind });
+  if (leg.cutAt !== null) warnOfCap(context);
 }
 
 function callOffHunt(context: Context, name: SeatName, seat: Seat): void {
@@ -57,7 +61,7 @@ export function settleHunt(context: Context, name: SeatName, seat: Seat, hunt: H
     const hopeless = followPlan(context, name, hunt, hunt.plan);
     if (hopeless) giveUp(context, name, seat, hunt, hopeless);
   } else if (hunt.reason !== 'rescue' && contendersFor(flow, name).length === 0) {
-    giveUp(context, name, seat, hunt, hunt.lastEnding === 'blocked' ? 'blocked' : 'cancelled');
+    giveUp(context, name, seat, hunt, 'cancelled');
   }
 }
 
@@ -68,15 +72,17 @@ function giveUp(context: Context, name: SeatName, seat: Seat, hunt: Hunt, why: C
     case 'incoming':
       return sendToVoicemail(context, why);
     case 'colleague':
-    case 'dial':
     case 'test':
       return endCall(context, why);
+    case 'dial':
+      // The other party was never dialled, so it must not read as their not answering.
+      return endCall(context, UNPLACED[hunt.lastEnding] ?? 'cancelled');
     case 'transfer':
       return bringBack(context, hunt, true);
     case 'consult':
       return endConsultation(context, true);
     case 'move':
-      return holder ? tellOfFailure(context, holder, 'move_failed') : undefined;
+      return holder ? tellOfFailure(context, holder, 'move_failed') : endCall(context, 'hung_up');
     case 'return':
       return carryOnWithout(context, name, hunt.plan?.memberId ?? null);
     case 'rescue':
@@ -196,6 +202,10 @@ export function leaveSeat(context: Context, holder: Leg): void {
     dropLeg(context, holder, 'hung_up');
     return endConsultation(context, true);
   }
+  if (flow.stage.name === 'check') return dropLeg(context, holder, 'hung_up');
+  // A mobile may have to end its call before it can accept the same one in the app.
+  const movingToApp = kind === 'phone' && contendersFor(flow, 'near').length > 0;
+  if (movingToApp && !flow.seats.consult) return dropLeg(context, holder, 'moved');
   if (!flow.seats.consult) return endCall(context, flow.logged && flow.answeredAt === null ? 'cancelled' : 'hung_up');
   dropLeg(context, holder, 'transferred');
   promoteColleague(context, { memberId, leg: kind });

@@ -15,7 +15,10 @@ const handingOver = ({ seats: { near } }: Flow) =>
 export function membersHeld(flow: Flow): Set<string> {
   if (flow.stage.name !== 'call' && flow.stage.name !== 'solo') return new Set();
   const rung = flow.legs.filter((leg) => leg.state !== 'leaving').map((leg) => leg.memberId);
-  const sought = seatsOf(flow).flatMap(([, { hunt }]) => (hunt?.reason === 'return' ? [hunt.plan?.memberId] : []));
+  // A member whose turn ends as they are claimed again must not be released behind that claim.
+  const sought = seatsOf(flow).flatMap(([, { hunt }]) =>
+    hunt?.reason === 'return' ? [hunt.plan?.memberId] : (hunt?.plan?.asked ?? []),
+  );
   return new Set([...rung, ...sought, handingOver(flow)].filter((memberId) => typeof memberId === 'string'));
 }
 
