@@ -10,6 +10,12 @@ export const capture: Capture = {
     });
     const [track] = stream.getAudioTracks();
     if (!track) throw new MicrophoneError('missing');
+    // The library's own `stop` only disables a track, and would leave one behind for each call.
+    const stop = track.stop.bind(track);
+    track.stop = () => {
+      stop();
+      stream.release();
+    };
     return track as unknown as MediaStreamTrack;
   },
   // The audio session belongs to the ringtone until the system hands it over.

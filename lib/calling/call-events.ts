@@ -4,7 +4,7 @@ import { refresh } from '@/lib/api/query-client';
 import { capture } from '@/lib/audio/capture';
 import { useMicrophone } from '@/lib/audio/microphone';
 import { openWrapUp } from '@/lib/call-log/wrap-up';
-import { onEvent, useConnection } from '@/lib/events/socket';
+import { onEvent, probe, useConnection } from '@/lib/events/socket';
 import { flashError } from '@/lib/flash';
 import type { LiveCall } from '@/shared/live-call';
 import { accept, acknowledge, decline, hangUp, sendDigits, setHeld, setMuted } from './call-actions';
@@ -19,14 +19,21 @@ import { titleOf } from './wording';
 
 /** What the system was asked for before the app had heard of the call, as when a push started it. */
 const askedEarly = new Map<string, 'answer' | 'end'>();
+/** Calls that a push put on the system's screen, until the server has said whether they still ring. */
+const unconfirmed = new Set<string>();
+
+const roleIn = (id: string) => useCalling.getState().calls.find((call) => call.live.id === id)?.role;
+
+/** The cellular call that the system ends or holds ours for is then this very call, on its way to the phone. */
+const isMovingToPhone = (id: string) => trackedCall(id)?.live.movingTo?.leg === 'phone';
 
 function carryOut(id: string, asked: 'answer' | 'end'): void {
   if (!trackedCall(id)) return void askedEarly.set(id, asked);
   askedEarly.delete(id);
-  const role = useCalling.getState().calls.find((call) => call.live.id === id)?.role;
+  const role = roleIn(id);
   if (asked === 'answer') accept(id);
   else if (role === 'ringing') decline(id);
-  else if (role === 'here') hangUp(id);
+  else if (role === 'here' && !isMovingToPhone(id)) hangUp(id);
 }
 
 /** Leads to Rate & note, or says why the call came to nothing. */
@@ -61,8 +68,22 @@ function receiveAll(views: LiveCall[]): void {
     receiveView({ ...live, phase: 'ended', outcome: { how, talked, detail: null } });
   }
   views.forEach(receiveView);
-  for (const id of askedEarly.keys()) systemCalls.reportEnded(id, 'remote');
-  askedEarly.clear();
+  for (const id of [...askedEarly.keys(), ...unconfirmed]) dropUnlessShown(id);
+}
+
+function dropUnlessShown(id: string): void {
+  askedEarly.delete(id);
+  unconfirmed.delete(id);
+  const role = roleIn(id);
+  if (role !== 'ringing' && role !== 'here') systemCalls.reportEnded(id, role ? 'answered_elsewhere' : 'remote');
+}
+
+async function confirmPush(id: string): Promise<void> {
+  unconfirmed.add(id);
+  // The socket of an app that was asleep is usually dead.
+  probe();
+  (await api('GET /calls/live')).items.forEach(receiveView);
+  dropUnlessShown(id);
 }
 
 /** A call comes to the front when it rings or arrives here, and steps back when it goes on without this app. */
@@ -91,10 +112,11 @@ export function startCalling(): () => void {
     }),
     capture.watchDevices(),
     systemCalls.start({
+      pushed: (id) => void confirmPush(id).catch((error) => console.warn('A ring awaits the connection.', error)),
       answer: (id) => carryOut(id, 'answer'),
       end: (id) => carryOut(id, 'end'),
       mute: setMuted,
-      hold: setHeld,
+      hold: (id, on) => !(on && isMovingToPhone(id)) && setHeld(id, on),
       sendDigits,
       audioActive: setAudioActive,
       routeChanged: (route) => useCalling.setState({ route }),
@@ -108,6 +130,7 @@ export function startCalling(): () => void {
     forgetCalls();
     holdGrant(null);
     askedEarly.clear();
+    unconfirmed.clear();
     for (const stop of stops) stop();
     useCalling.setState(NO_CALLS);
   };

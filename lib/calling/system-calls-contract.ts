@@ -14,6 +14,8 @@ export type SystemEnding = 'local' | 'remote' | 'unanswered' | 'answered_elsewhe
 
 /** What the member asks for through the system. */
 export interface SystemRequests {
+  /** A push has put a call on the system's screen that the app is not showing. It may be over already. */
+  pushed(callId: string): void;
   /** May come before the app has heard of the call; it is then carried out on hearing of it. */
   answer(callId: string): void;
   /** Declines a ringing call, and hangs up any other. May come early too. */

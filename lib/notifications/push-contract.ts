@@ -1,5 +1,8 @@
 // What the app needs of the platform's notifications. `push.ts` is the browser's and `push.native.ts` the phone's.
+import type { Sent } from '@/shared/api';
 import type { PushNotice } from '@/shared/push';
+
+export type PushAddress = Sent<'PUT /push/address', 'body'>;
 
 export interface Push {
   /** Keeps the notice store's `permission` and `wakeable` true and this device registered, until stopped. */

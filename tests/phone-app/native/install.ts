@@ -1,0 +1,37 @@
+// Puts the stand-ins where native code would be, so that the libraries' own JavaScript runs above them.
+import { afterAll, jest } from '@jest/globals';
+import { AppState, NativeModules, PermissionsAndroid } from 'react-native';
+import { endWorld } from '../rig/remote';
+import { callModule } from './call-screen';
+import { systemModules } from './system';
+import { microphone, webRtcModule } from './webrtc';
+
+const modules: Record<string, object> = { ...systemModules, ExpoCallKitTelecom: callModule };
+const core = jest.requireMock<any>('expo-modules-core');
+for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  const otherwise = core[lookUp];
+  core[lookUp] = (name: string) => modules[name] ?? otherwise(name);
+}
+
+NativeModules.WebRTCModule = webRtcModule;
+PermissionsAndroid.request = async () => (microphone.allowed ? 'granted' : 'denied');
+AppState.currentState = 'active';
+// By its path, since the package's name leads a phone to its browser stub.
+globalThis.WebSocket = jest.requireActual<any>('../../../node_modules/ws/index.js');
+
+jest.mock('axios', () => jest.requireActual('../../../node_modules/axios/dist/node/axios.cjs'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-safe-area-context', () => jest.requireActual<any>('react-native-safe-area-context/jest/mock').default);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(60),
+  };
+});
+
+afterAll(endWorld);
