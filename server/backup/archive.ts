@@ -41,8 +41,13 @@ async function stageRecordings(from: string, to: string): Promise<void> {
     if (!name.endsWith('.wav')) continue;
     const [source, staged] = [join(from, name), join(to, name)];
     await mkdir(dirname(staged), { recursive: true });
-    const isGrowing = (await stat(source)).mtimeMs > Date.now() - GROWING_MS;
-    await (isGrowing ? cp(source, staged) : symlink(source, staged));
+    try {
+      const isGrowing = (await stat(source)).mtimeMs > Date.now() - GROWING_MS;
+      await (isGrowing ? cp(source, staged) : symlink(source, staged));
+    } catch (error) {
+      // A voicemail that was too short is deleted as its call ends.
+      if (existsSync(source)) throw error;
+    }
   }
 }
 

@@ -7,6 +7,9 @@ import { listTables } from './tables';
 export const FORMAT = 'cloud-phone backup 1';
 export const END = 'end';
 const ROWS_AT_ONCE = 2000;
+/** JSON allows these bare in a string, but later versions of Node's `readline` end a line at them. */
+const UNICODE_BREAKS = /[\u2028\u2029]/g;
+const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16)}`;
 
 /** Reads one snapshot, whatever is written meanwhile. */
 export async function* dumpDatabase(pool: Pool): AsyncGenerator<string> {
@@ -22,7 +25,7 @@ export async function* dumpDatabase(pool: Pool): AsyncGenerator<string> {
       for (let more = true; more;) {
         const { rows } = await client.query<{ line: string }>(`fetch ${ROWS_AT_ONCE} from dumped`);
         more = rows.length === ROWS_AT_ONCE;
-        yield rows.map(({ line }) => `${line}\n`).join('');
+        yield rows.map(({ line }) => `${line.replace(UNICODE_BREAKS, escaped)}\n`).join('');
       }
       await client.query('close dumped');
     }

@@ -1,10 +1,17 @@
 // The database's own account of its tables, so that a backup needs no list of them.
 import type { PoolClient } from 'pg';
+import { migrationSteps } from '../db/migrate';
 
 export interface Table {
   name: string;
   /** Quoted, and without generated columns. */
   columns: string;
+}
+
+/** The database may be shared, and another program's tables are not ours to copy or to drop. */
+function isOurs(name: string): boolean {
+  const naming = [`CREATE TABLE "${name}"`, `RENAME TO "${name}"`];
+  return migrationSteps().some(({ sql }) => sql.some((statement) => naming.some((text) => statement.includes(text))));
 }
 
 /** Each table comes after those that it refers to. */
@@ -22,5 +29,5 @@ export async function listTables(client: PoolClient): Promise<Table[]> {
     ordered.add(table);
   };
   rows.forEach(add);
-  return [...ordered];
+  return [...ordered].filter(({ name }) => isOurs(name));
 }
