@@ -15,6 +15,7 @@ const VOICEMAIL_AT_ONCE = 20;
 export function startCallLog(platform: Platform) {
   const { db, events, directory, log } = platform;
   const listeners: Parameters<CallLog['onStateChange']>[0][] = [];
+  let caughtUp: Parameters<CallLog['beforeRead']>[0] | undefined;
 
   function announce(call: Call, facts?: CallFacts): void {
     const talkers = facts?.members.filter(({ talked }) => talked).map(({ memberId }) => memberId) ?? [];
@@ -57,6 +58,8 @@ export function startCallLog(platform: Platform) {
 
     onStateChange: (listener) => void listeners.push(listener),
 
+    beforeRead: (wait) => void (caughtUp = wait),
+
     matchContact: (workspaceId, remote) => matchContact(db, workspaceId, remote),
 
     async lastMissed(workspaceId, numberIds) {
@@ -82,5 +85,5 @@ export function startCallLog(platform: Platform) {
     },
   };
 
-  return { callLog, handlers: callLogHandlers(platform, announce) };
+  return { callLog, handlers: callLogHandlers(platform, announce, async (callId) => caughtUp?.(callId)) };
 }

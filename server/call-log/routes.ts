@@ -12,7 +12,11 @@ import { lateRefusal, reviewRefusal } from './rating';
 import { visibleCall } from './reading';
 import { calls } from './tables';
 
-export function callLogHandlers(platform: Platform, announce: (call: Call) => void): Handlers<typeof callLogEndpoints> {
+export function callLogHandlers(
+  platform: Platform,
+  announce: (call: Call) => void,
+  caughtUp: (callId: string) => Promise<unknown>,
+): Handlers<typeof callLogEndpoints> {
   const { db, clock, events } = platform;
   const audio = createAudio(platform);
 
@@ -25,7 +29,10 @@ export function callLogHandlers(platform: Platform, announce: (call: Call) => vo
   return {
     'GET /calls': ({ actor, query }) => listCalls(db, actor, query, clock.now()),
 
-    'GET /calls/:id': ({ actor, params }) => detailOf(actor, params.id),
+    'GET /calls/:id': async ({ actor, params }) => {
+      await caughtUp(params.id);
+      return detailOf(actor, params.id);
+    },
 
     'PATCH /calls/:id': async ({ actor, params: { id }, body: { rating, disposition, voicemailHeard } }) => {
       const { member } = actor;

@@ -60,6 +60,10 @@ export function createCommands(services: CallServices, switchboard: Switchboard)
 
   return {
     offer,
+    async caughtUp(callId: string): Promise<void> {
+      const call = switchboard.calls.get(callId);
+      if (call) await logged(call);
+    },
     async act(workspaceId: string, callId: string, event: MemberAction): Promise<void> {
       const leaves = ['hangup', 'decline', 'acknowledge'].includes(event.action.action);
       if (!leaves || !registry.endedIn(workspaceId, callId)) await act(workspaceId, callId, { event });

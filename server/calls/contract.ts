@@ -41,6 +41,8 @@ export interface CallLog {
   store(calls: CallFacts[]): Promise<void>;
   /** Runs after `store` commits, for each call whose state changed. `before` is null for a new call. */
   onStateChange(listener: (call: Call, before: Call['state'] | null, facts: CallFacts) => void): void;
+  /** Reading one call waits for this first, so that a call which was just announced is found, and found as announced. */
+  beforeRead(caughtUp: (callId: string) => Promise<unknown>): void;
   matchContact(workspaceId: string, remote: string): Promise<LiveCall['contact']>;
   /** The newest missed call on these numbers that has a caller's number and that nobody has returned. */
   lastMissed(workspaceId: string, numberIds: string[]): Promise<string | null>;

@@ -28,6 +28,7 @@ export async function startCalls(platform: Platform, dependencies: CallDependenc
   const switchboard = new Switchboard(services);
   const grants = createMediaGrants(platform);
   const commands = createCommands(services, switchboard);
+  callLog.beforeRead(commands.caughtUp);
   await journal.adoptOrphans();
   trunk.onIncoming((call) => void receiveCall(services, switchboard, call));
 

@@ -1,6 +1,6 @@
 // The endpoints that start and control live calls.
 import type { callEndpoints } from '@/shared/api/calls';
-import type { Call, PhoneNumber } from '@/shared/model';
+import type { Call, LegKind, PhoneNumber } from '@/shared/model';
 import { emergencyNumber, readNumber } from '@/shared/phone';
 import { numberToUse } from '../access/numbers';
 import { ApiError, invalidField, notFound } from '../http/api-error';
@@ -79,12 +79,17 @@ export function callHandlers(
 
   async function callEmergency(
     actor: Actor,
-    body: { numberId: string; draftId?: string; clientId?: string },
+    body: { numberId: string; draftId?: string; clientId?: string; leg: LegKind },
     digits: string,
   ): Promise<Call> {
     try {
       const number = actor.office.numbers.get(body.numberId);
-      if (!number || !settings.EMERGENCY_COUNTRIES.includes(number.country)) {
+      // A member who has a phone at hand is better off dialling on it than waiting for it to ring.
+      if (
+        number?.state !== 'active' ||
+        body.leg === 'phone' ||
+        !settings.EMERGENCY_COUNTRIES.includes(number.country)
+      ) {
         throw new ApiError(
           422,
           'emergency_unavailable',

@@ -215,8 +215,8 @@ export class RunningCall {
     const showsCaller =
       forwardedTo && line && remote && isE164(remote) && this.services.settings.FORWARD_CALLER_ID === 'caller';
     const outside = flow.seats.far.legId === legId;
-    const role = !outside ? 'own_phone' : emergency ? 'emergency' : 'outside';
-    void this.sip.dial(legId, showsCaller ? { to, from: remote, divertedBy: line } : { to, from: line }, role);
+    const dialling = showsCaller ? { to, from: remote, divertedBy: line } : { to, from: line };
+    void this.sip.dial(legId, dialling, { outside, emergency });
     if (forwardedTo && number)
       this.services.alerts.forwarded(number, forwardedTo, this.feed.liveFor(flow, world, forwardedTo));
   }

@@ -52,11 +52,11 @@ export class SipLegs {
     arriving?.call.answer(arriving.rtpPort);
   }
 
-  /** An emergency call is neither judged nor paced. */
+  /** No leg of an emergency call is judged, paced or cut, the member's own phone included. */
   async dial(
     legId: string,
     dialling: Omit<Dialling, 'rtpPort'>,
-    role: 'emergency' | 'outside' | 'own_phone',
+    { outside, emergency }: { outside: boolean; emergency: boolean },
   ): Promise<void> {
     const { gate, trunk } = this.services;
     const { room, workspaceId } = this.owner;
@@ -64,7 +64,7 @@ export class SipLegs {
     const wanted = () => this.legs.get(legId) === leg;
     this.legs.set(legId, leg);
     try {
-      if (role !== 'emergency') {
+      if (!emergency) {
         const verdict = await gate.admit(workspaceId, dialling.to);
         if ('code' in verdict) return this.owner.dispatch({ type: 'leg_refused', legId, refusal: verdict });
         if (!wanted()) return verdict.release();
@@ -75,7 +75,7 @@ export class SipLegs {
       const rtpPort = await room.openRtpLeg(legId);
       if (!wanted()) return;
       leg.call = trunk.dial({ ...dialling, rtpPort }, (event) => this.hear(legId, leg, event));
-      if (role !== 'own_phone') this.providerCallId = leg.call.id;
+      if (outside) this.providerCallId = leg.call.id;
     } catch (error) {
       if (!wanted()) return;
       this.owner.failed(error);

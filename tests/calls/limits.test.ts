@@ -53,4 +53,20 @@ describe.concurrent("the operator's and the Admin's limits", () => {
     await talk((await control.rings()).answer(), TONES.caller, managerApp, TONES.other);
     expect(shared.server.letters.findLast(({ to }) => to === admin.email).text).toContain('sent to the carrier');
   });
+
+  test('an emergency call is rescued to the own phone whatever the policy', async (context) => {
+    const { a, admin, app, ownPhone, number } = await open(context);
+    const [own, agentApp, control] = [await ownPhone(a), await app(a), outsidePhone(shared.server, '112')];
+    context.onTestFinished(control.close);
+    await admin.patch('/dialling-policy', { countries: ['FR'] });
+    const byPhone = await a.send('POST', '/calls', { numberId: number.id, remote: '112', leg: 'phone' });
+    expect(byPhone.body.error.code).toBe('emergency_unavailable');
+    await agentApp.call(number, '112');
+    const operator = (await control.rings()).answer();
+    await talk(operator, TONES.caller, agentApp, TONES.agent);
+    agentApp.loseAudio();
+    const leg = (await own.rings()).answer();
+    await leg.press('1');
+    await talk(operator, TONES.caller, leg, TONES.other);
+  });
 });
