@@ -83,16 +83,21 @@ export async function submitSignIn(page: Page, { email, password }: Account) {
   await page.waitForURL((url) => !url.pathname.endsWith('/sign-in'));
 }
 
-/** `microphone` is the tone that it plays, or false for a browser that refuses access to it. */
-export async function openBrowser({ microphone = TONES.agent as number | false, website = true } = {}) {
+/**
+ * `microphone` is the tone that it plays, or false for a browser that refuses access to it. An `ordinary` one has that
+ * device and the flags that it takes to drive it, and no others, so it belongs in a namespace with no way out.
+ */
+export async function openBrowser({ microphone = TONES.agent as number | false, website = true, ordinary = false } = {}) {
   if (website) await buildWebsite();
   const folder = mkdtempSync(join(tmpdir(), 'cloud-phone-browser-'));
-  const device = microphone
-    ? ['--use-fake-ui-for-media-stream', `--use-file-for-fake-audio-capture=${microphoneFile(folder, microphone)}`]
-    : ['--deny-permission-prompts'];
+  const device = microphone ? [`--use-file-for-fake-audio-capture=${microphoneFile(folder, microphone)}`] : [];
+  const flags = ordinary
+    ? ['--headless', '--no-sandbox', '--remote-debugging-pipe', `--user-data-dir=${folder}`]
+    : [...QUIET_FLAGS, ...CALL_FLAGS, microphone ? '--use-fake-ui-for-media-stream' : '--deny-permission-prompts'];
   const browser = await chromium.launch({
     executablePath: findProgram('chromium'),
-    args: [...QUIET_FLAGS, ...CALL_FLAGS, '--use-fake-device-for-media-stream', ...device],
+    ignoreDefaultArgs: ordinary,
+    args: [...flags, '--use-fake-device-for-media-stream', ...device],
   });
   /** Uncaught errors of every page. */
   const errors: string[] = [];
