@@ -144,9 +144,12 @@ export class Journal {
       .from(liveCalls)
       .where(ne(liveCalls.serverId, cluster.serverId))
       .groupBy(liveCalls.serverId);
-    for (const { serverId, beatAt } of owners) {
-      const stillWrites = settings.REDIS_URL && clock.now() - Number(beatAt) < SILENT_MS;
-      if (stillWrites || !(await cluster.isGone(serverId))) continue;
+    const beats = new Map(owners.map(({ serverId, beatAt }) => [serverId, Number(beatAt)]));
+    // Members also see calls that their server died too soon to write down.
+    for (const serverId of new Set([...beats.keys(), ...this.parts.registry.owners()])) {
+      const stillWrites = settings.REDIS_URL && clock.now() - (beats.get(serverId) ?? 0) < SILENT_MS;
+      if (serverId === cluster.serverId || stillWrites || !(await cluster.isGone(serverId))) continue;
+      this.parts.registry.retire(serverId);
       const rows = await db
         .update(liveCalls)
         .set({ serverId: cluster.serverId })
@@ -155,7 +158,6 @@ export class Journal {
       for (const { id, facts, dialogs, heartbeatAt } of rows) {
         log.warn({ callId: id }, 'Closing a call whose server stopped');
         for (const dialog of dialogs) this.parts.trunk.hangUpOrphan(dialog);
-        this.parts.registry.retire(id);
         const closed = facts && (await closeOrphan(facts, heartbeatAt, settings.RECORDINGS_DIR));
         void this.write(id, () => ({ id, facts: closed, dialogs: [], finished: true }), true);
       }

@@ -62,13 +62,18 @@ export class Registry {
     this.cluster.publish('call.update', update);
   }
 
-  /** Tells everyone that a call ended with its server. */
-  retire(callId: string): void {
-    const call = this.calls.get(callId);
-    if (!call) return;
-    for (const [memberId, view] of call.views) this.show(call, memberId, endedView(view, 'server_stopped'));
-    const { id, workspaceId, startedAt } = call;
-    this.publish({ id, workspaceId, startedAt, awaited: [], views: {}, finished: true });
+  /** The servers that own a live call. */
+  owners(): Set<string> {
+    return new Set([...this.calls.values()].map(({ serverId }) => serverId));
+  }
+
+  /** Tells everyone that a server's calls ended with it. */
+  retire(serverId: string): void {
+    for (const call of this.ownedBy(serverId)) {
+      for (const [memberId, view] of call.views) this.show(call, memberId, endedView(view, 'server_stopped'));
+      const { id, workspaceId, startedAt } = call;
+      this.publish({ id, workspaceId, startedAt, awaited: [], views: {}, finished: true });
+    }
   }
 
   /** Replaces the copy of a server's calls after an outage, and tells the apps what they missed. */

@@ -45,6 +45,8 @@ export async function joinCluster({ url, name, clock, log }: RedisOptions): Prom
     enableOfflineQueue: false,
     autoResendUnfulfilledCommands: false,
     maxRetriesPerRequest: 0,
+    // A link that dies with no reset would otherwise be trusted for as long as TCP keeps trying.
+    socketTimeout: LEASE_MS,
     retryStrategy: () => BEAT_MS,
   };
   const redis = new Redis(url, { ...options, commandTimeout: COMMAND_MS, enableAutoPipelining: true });
@@ -65,6 +67,7 @@ export async function joinCluster({ url, name, clock, log }: RedisOptions): Prom
   const attempt = async <Result>(command: () => Promise<Result>) => (isUp() ? command().catch(remember) : undefined);
   const send = (target: string, envelope: object) =>
     redis.publish(channelOf(target), JSON.stringify({ ...envelope, from: serverId })).catch(remember);
+  const listen = () => inbox.subscribe(channelOf('all'), channelOf(serverId));
   const broadcast = (message: Broadcast) => send('all', { ...message, sequence: ++sequence });
   const { ledger, renew, surrender } = redisLedger({ redis, prefix, leaseMs: LEASE_MS, attempt }, clock);
 
@@ -107,6 +110,8 @@ export async function joinCluster({ url, name, clock, log }: RedisOptions): Prom
       if (away) log.error({ err: lastError }, 'Redis is away. This server goes on alone');
       else log.info('Redis is back');
     }
+    // The inbox only reads, so nothing else would start its time-out, or mend a subscription that was cut short.
+    if (away) void listen().catch(remember);
     for (const [id, { heardAt }] of peers) if (canJudge() && Date.now() - heardAt > LEASE_MS) forget(id);
     await Promise.all([redis.set(aliveKey(serverId), '', 'PX', LEASE_MS), renew(), broadcast({ type: 'beat' })]).catch(
       remember,
@@ -125,7 +130,7 @@ export async function joinCluster({ url, name, clock, log }: RedisOptions): Prom
   });
   try {
     await Promise.all([redis.connect(), inbox.connect()]);
-    await inbox.subscribe(channelOf('all'), channelOf(serverId));
+    await listen();
   } catch (error) {
     disconnect();
     throw new SettingError(`REDIS_URL: cannot reach Redis (${String(lastError ?? error)})`);

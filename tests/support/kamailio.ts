@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from 'vitest';
+import { packageFile } from '@/server/paths';
 import { makeCertificate } from './certificate';
 import { freePorts, launch, scratchFolder } from './launch';
 
@@ -21,7 +22,7 @@ const IN_DIALOG = `
   }
   if (is_method("OPTIONS")) { sl_send_reply("200", "OK"); exit; }`;
 
-async function start(folder: string, settings: string, routes: string) {
+function start(folder: string, settings: string, routes: string) {
   const config = `#!KAMAILIO
 debug=1
 log_stderror=yes
@@ -36,9 +37,13 @@ event_route[core:worker-one-init] { xlog("L_NOTICE", "ready for calls\\n"); }
 ${routes}
 `;
   writeFileSync(join(folder, 'kamailio.cfg'), config);
+  return run('kamailio.cfg', folder);
+}
+
+async function run(file: string, folder: string, flags: string[] = []) {
   const kamailio = launch(
     'kamailio',
-    ['-f', 'kamailio.cfg', '-DD', '-E', '-Y', folder, '-w', folder, '-m', 32],
+    ['-f', file, '-DD', '-E', '-Y', folder, '-w', folder, '-m', 32, ...flags],
     folder,
   );
   await expect.poll(kamailio.output).toContain('ready for calls');
@@ -97,27 +102,11 @@ modparam("auth", "algorithm", "${algorithm}")`,
   };
 }
 
-/** Spreads calls from the carrier over the servers that answer its OPTIONS, and sends theirs to the carrier. */
-export async function startBalancer(port: number, carrierPort: number, serverPorts: number[]) {
+/** Runs deploy/kamailio.cfg, the file that operators are given. */
+export function startBalancer(port: number, carrierPort: number, serverPorts: number[]) {
   const folder = scratchFolder('kamailio');
-  writeFileSync(join(folder, 'servers.list'), serverPorts.map((server) => `1 sip:127.0.0.1:${server} 8\n`).join(''));
-  const kamailio = await start(
-    folder,
-    `listen=udp:127.0.0.1:${port}
-disable_tcp=yes
-MODULES
-loadmodule "dispatcher.so"
-modparam("dispatcher", "list_file", "${join(folder, 'servers.list')}")
-modparam("dispatcher", "ds_ping_interval", 1)
-modparam("dispatcher", "ds_probing_mode", 1)`,
-    `request_route {
-  ${IN_DIALOG}
-  record_route();
-  if ($sp != ${carrierPort}) $du = "sip:127.0.0.1:${carrierPort}";
-  else if (!ds_select_dst("1", "4")) { sl_send_reply("503", "No Server"); exit; }
-  t_relay();
-}
-event_route[dispatcher:dst-down] { xlog("L_NOTICE", "down $ru\\n"); }`,
-  );
-  return { output: kamailio.output };
+  const list = join(folder, 'dispatcher.list');
+  const servers = serverPorts.map((server) => `1 sip:127.0.0.1:${server} 8\n`);
+  writeFileSync(list, `${servers.join('')}2 sip:127.0.0.1:${carrierPort}\n`);
+  return run(packageFile('deploy/kamailio.cfg'), folder, ['-l', `udp:127.0.0.1:${port}`, '-A', `PEERS_FILE="${list}"`]);
 }

@@ -31,10 +31,11 @@ export async function freePorts(): Promise<number> {
   return free.every(Boolean) ? first : freePorts();
 }
 
-export function launch(program: string, args: (string | number)[], cwd: string) {
+export function launch(program: string, args: (string | number)[], cwd: string, env = process.env) {
   // Its own process group, so that the workers which it forks end with it.
-  const child = spawn(findProgram(program)!, args.map(String), {
+  const child = spawn(findProgram(program) ?? program, args.map(String), {
     cwd,
+    env,
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -49,5 +50,5 @@ export function launch(program: string, args: (string | number)[], cwd: string) 
     await stop();
     if (task.result?.state === 'fail') console.error(`${program} said:\n${output.slice(-4000)}`);
   });
-  return { output: () => output, exited, stop, signal: (name: NodeJS.Signals) => child.kill(name) };
+  return { pid: child.pid!, output: () => output, exited, stop, signal: (name: NodeJS.Signals) => child.kill(name) };
 }

@@ -245,13 +245,13 @@ export function outsidePhone(carrier: Carrier, number = freshNumber(), { tone = 
 
 export type OutsidePhone = ReturnType<typeof outsidePhone>;
 
-/** The far end for a server with a real trunk, in this process or another. Start that server with `env`. */
-export async function startTestCarrier() {
+/** The far end for a server with a real trunk, in this process or another. Start that server with `env`, unless a proxy stands between. */
+export async function startTestCarrier(proxyPort?: number) {
   const host = '127.0.0.1';
   const probe = createSocket('udp4');
   await once(probe.bind(0, host), 'listening');
   const serverPort = probe.address().port;
-  const trunk = await openTrunk({ log: pino({ level: 'silent' }), peer: { host, port: serverPort } });
+  const trunk = await openTrunk({ log: pino({ level: 'silent' }), peer: { host, port: proxyPort ?? serverPort } });
   probe.close();
   return {
     exchange: openExchange(trunk, { fails: () => false, otherwise: (call) => call.refuse(404) }),

@@ -19,37 +19,13 @@ export const tokenIn = (text: string) => /\?token=([\w-]+)/.exec(text)![1]!;
 export const uniqueEmail = (name = 'user') =>
   `${name.toLowerCase().replace(/\W/g, '-')}-${randomUUID().slice(0, 8)}@example.com`;
 
-/** With DATA_DIR in `env` the database is on disk there, and survives a restart. */
-export async function startTestServer({ env = {}, ...overrides }: { env?: Record<string, string> } & Overrides = {}) {
-  const scratch = await mkdtemp(join(tmpdir(), 'cloud-phone-test-'));
-  const isOwnDatabase = env.DATA_DIR || env.DATABASE_URL;
-  const postgres = isOwnDatabase ? undefined : process.env.TEST_POSTGRES_URL;
-  const settings = readSettings({
-    PORT: '0',
-    DATA_DIR: scratch,
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
-    DATABASE_URL: postgres && (await createDatabase(postgres)),
-    ...env,
-  });
-  const store = isOwnDatabase || postgres ? undefined : { seedFile: await databaseSeed() };
-  const removeScratch = () => rm(scratch, { recursive: true, force: true });
-  const server = await startServer(settings, { store, hashCost: 4, ...overrides }).catch(async (error) => {
-    await removeScratch();
-    throw error;
-  });
-
-  /** Every letter that was sent. */
-  const letters: Letter[] = [];
-  const { mail } = server.platform;
-  const send = mail.send.bind(mail);
-  mail.send = async (letter) => void (await send(letter), letters.push(letter));
-
-  const api = apiClient(server.url);
-  let firstLink = server.firstAccountLink;
+/** Accounts and teams on any running server. */
+export function peopleAt(url: string, firstLink: string | null = null, letters: Letter[] = []) {
+  const api = apiClient(url);
 
   async function register(name: string, email = uniqueEmail(name), invitation?: string) {
     const { token } = await api.post('/auth/register', { name, email, password: PASSWORD, invitation });
-    return { ...apiClient(server.url, token), name, email };
+    return { ...apiClient(url, token), name, email };
   }
 
   async function asMember(account: Awaited<ReturnType<typeof register>>) {
@@ -75,15 +51,45 @@ export async function startTestServer({ env = {}, ...overrides }: { env?: Record
   }
 
   return {
-    ...server,
     /** Signed out. */
     api,
-    letters,
     register,
     team,
     /** Signs in on one more device. */
     login: async (email: string, password = PASSWORD) =>
-      apiClient(server.url, (await api.post('/auth/login', { email, password })).token),
+      apiClient(url, (await api.post('/auth/login', { email, password })).token),
+  };
+}
+
+/** With DATA_DIR in `env` the database is on disk there, and survives a restart. */
+export async function startTestServer({ env = {}, ...overrides }: { env?: Record<string, string> } & Overrides = {}) {
+  const scratch = await mkdtemp(join(tmpdir(), 'cloud-phone-test-'));
+  const isOwnDatabase = env.DATA_DIR || env.DATABASE_URL;
+  const postgres = isOwnDatabase ? undefined : process.env.TEST_POSTGRES_URL;
+  const settings = readSettings({
+    PORT: '0',
+    DATA_DIR: scratch,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    DATABASE_URL: postgres && (await createDatabase(postgres)),
+    ...env,
+  });
+  const store = isOwnDatabase || postgres ? undefined : { seedFile: await databaseSeed() };
+  const removeScratch = () => rm(scratch, { recursive: true, force: true });
+  const server = await startServer(settings, { store, hashCost: 4, ...overrides }).catch(async (error) => {
+    await removeScratch();
+    throw error;
+  });
+
+  /** Every letter that was sent. */
+  const letters: Letter[] = [];
+  const { mail } = server.platform;
+  const send = mail.send.bind(mail);
+  mail.send = async (letter) => void (await send(letter), letters.push(letter));
+
+  return {
+    ...server,
+    ...peopleAt(server.url, server.firstAccountLink, letters),
+    letters,
     close: () => server.close().then(removeScratch),
   };
 }
