@@ -87,7 +87,11 @@ export async function submitSignIn(page: Page, { email, password }: Account) {
  * `microphone` is the tone that it plays, or false for a browser that refuses access to it. An `ordinary` one has that
  * device and the flags that it takes to drive it, and no others, so it belongs in a namespace with no way out.
  */
-export async function openBrowser({ microphone = TONES.agent as number | false, website = true, ordinary = false } = {}) {
+export async function openBrowser({
+  microphone = TONES.agent as number | false,
+  website = true,
+  ordinary = false,
+} = {}) {
   if (website) await buildWebsite();
   const folder = mkdtempSync(join(tmpdir(), 'cloud-phone-browser-'));
   const device = microphone ? [`--use-file-for-fake-audio-capture=${microphoneFile(folder, microphone)}`] : [];

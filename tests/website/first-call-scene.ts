@@ -26,7 +26,11 @@ await serveIsolated(async () => {
   const [agent, caller] = await Promise.all(
     [TONES.agent, TONES.caller].map((microphone) => openBrowser({ microphone, website: false, ordinary: true })),
   );
-  await until(() => output.includes('is ready'), () => output, 90_000);
+  await until(
+    () => output.includes('is ready'),
+    () => output,
+    90_000,
+  );
 
   const admin = apiClient(url, (await apiClient(url).post('/auth/register', { name: 'Admin', ...account })).token);
   await admin.post('/workspaces', { name: 'Example Ltd', defaultCountry: 'GB' });
@@ -34,7 +38,10 @@ await serveIsolated(async () => {
   const app = await agent.signIn({ url }, account, { permissions });
   const sandbox = await caller.open(`${url}/sandbox`, { permissions });
   const phone = sandbox.getByRole('article').first();
-  await until(async () => (await admin.get('/me')).appReachable, () => 'The app did not connect');
+  await until(
+    async () => (await admin.get('/me')).appReachable,
+    () => 'The app did not connect',
+  );
 
   await phone.getByLabel('Business number').fill(number.e164);
   await phone.getByRole('button', { name: 'Call', exact: true }).click();
