@@ -34,6 +34,24 @@ test('a caller who sent no audio while it rang still gets to leave a message', (
   expect(call.hears('far')).toBe('voicemail beep');
 });
 
+test('a waiting caller is not sent away by a phone whose last call is still clearing', () => {
+  const call = rig([withPhone('A', { mode: 'phone' })], { busy: ['A'] });
+  call.busy.clear();
+  call.send({ type: 'freed', memberId: 'A' });
+  call.phoneEnds('A', 'busy');
+  expect([call.facts().state, call.ringing(), call.held()]).toEqual(['ringing', [], ['A']]);
+  call.wait(3);
+  expect(call.ringing()).toEqual(['A phone']);
+  call.phoneEnds('A', 'busy');
+  expect(call.hears('far')).toBe('voicemail beep');
+});
+
+test('an Accept in the app, for a call that rings only the phone, says where it is', () => {
+  const call = rig([withPhone('A', { mode: 'phone' })]);
+  call.act('A', 'answer');
+  expect([call.did('refuse')[0].code, call.ringing()]).toEqual(['ringing_on_phone', ['A phone']]);
+});
+
 describe('a cap', () => {
   test('that is reached while the phone waits for its key still warns and cuts', () => {
     const call = rig([withPhone('A', { mode: 'phone' })]);

@@ -23,7 +23,7 @@ import type { Effect, FlowEvent } from './events';
 import { dropLeg, warnOfCap } from './legs';
 import { confirmingKey, keysRanOut, phonePickedUp, talkingKey } from './own-phone';
 import { menuKey, numberVetted, pinChecked, settleMenu, type Visit } from './phone-menu';
-import { takeClaim, turnOf } from './ring-plan';
+import { phoneFailed, takeClaim, turnOf } from './ring-plan';
 import { carryOnWithout, endConsultation, leaveSeat, takeSeat } from './seats';
 import type { Flow, Leg, World } from './state';
 
@@ -114,7 +114,7 @@ function visitOf(flow: Flow): Visit | undefined {
 
 function loseContender(context: Context, leg: Leg, how: LegEnding): void {
   const turn = turnOf(context.flow.seats[leg.seat]?.hunt, leg.memberId);
-  if (turn && leg.kind === 'phone') turn.phone = 'failed';
+  if (turn && leg.kind === 'phone') phoneFailed(context, turn, how);
   // The app rings again, but is no longer trusted to be in reach.
   if (turn && how === 'no_audio') turn.acknowledged = false;
   if (leg.kind === 'phone') phoneCheckFailed(context, how);

@@ -33,6 +33,8 @@ export function act(context: Context, { memberId, deviceId, clientId, action }: 
       if (app?.state === 'ringing')
         return void Object.assign(app, { state: 'accepting', clientId, until: world.now + ACCEPT_MS });
       if (own.some((leg) => leg.clientId === clientId)) return;
+      if (!app && !holder && own.length > 0)
+        return refuse(context, 'ringing_on_phone', 'This call is ringing on your own phone. Take it there.');
       return refuse(
         context,
         'call_taken',

@@ -1,5 +1,5 @@
 // The routing rules: who rings for a call, where, and for how long.
-import type { CallEnding, ForwardMode, RingReason } from '@/shared/model';
+import type { CallEnding, ForwardMode, LegEnding, RingReason } from '@/shared/model';
 import { type Context, contendersFor, due, note, SECOND } from './context';
 import { sendToVoicemail } from './ending';
 import { dropLeg, ringApp, ringPhone } from './legs';
@@ -11,6 +11,8 @@ export const TOTAL_RING_MS = 60 * SECOND;
 export const TURN_MS = 20 * SECOND;
 /** An app that has not acknowledged a ring by now is taken to be out of reach, though it may still win. */
 export const ACKNOWLEDGE_MS = 3 * SECOND;
+/** How long a phone network is given to clear the member's last call. */
+const CLEARING_MS = 3 * SECOND;
 /** The most members that one call rings at a time. */
 const MOST_RUNG = 100;
 
@@ -69,6 +71,7 @@ const newPlan = (memberId: string | null, mode: ForwardMode | null): RingPlan =>
   turns: [],
   busy: [],
   asked: [],
+  waitedFor: [],
 });
 
 const newTurn = (memberId: string, now: number): Turn => ({
@@ -76,6 +79,8 @@ const newTurn = (memberId: string, now: number): Turn => ({
   startedAt: now,
   acknowledged: false,
   phone: 'not_yet',
+  justFreed: false,
+  redialAt: null,
   state: 'ringing',
 });
 
@@ -165,7 +170,8 @@ function ringMember(context: Context, { seat, hunt, plan, turn, member, own, sup
   const accepting = app?.state === 'accepting';
 
   const forwards = mode === 'phone' || (mode === 'app_then_phone' && !accepting && (timeIsUp || appIsSilent));
-  if (forwards && member.phone && turn.phone === 'not_yet') {
+  if (due(context, turn.redialAt)) turn.redialAt = null;
+  if (forwards && member.phone && turn.phone === 'not_yet' && turn.redialAt === null) {
     turn.phone = 'dialled';
     phone = ringPhone(context, seat, member.id, member.phone, hunt.reason);
   }
@@ -182,7 +188,8 @@ function ringMember(context: Context, { seat, hunt, plan, turn, member, own, sup
     app = undefined;
   }
 
-  if (!app && !phone) turn.state = mode === 'phone' && turn.phone === 'failed' ? 'out' : 'passed';
+  if (!app && !phone && turn.redialAt === null)
+    turn.state = mode === 'phone' && turn.phone === 'failed' ? 'out' : 'passed';
   return timeIsUp || (!phone && (appIsSilent || !app));
 }
 
@@ -192,5 +199,15 @@ export function takeClaim(context: Context, plan: RingPlan, granted: string[], r
   plan.busy = plan.busy.filter((memberId) => !notBusy.has(memberId));
   plan.asked = [];
   for (const memberId of refused) note(context, { type: 'skipped', memberId, why: 'busy' });
-  for (const memberId of granted) plan.turns.push(newTurn(memberId, context.world.now));
+  for (const memberId of granted)
+    plan.turns.push({ ...newTurn(memberId, context.world.now), justFreed: plan.waitedFor.includes(memberId) });
+  plan.waitedFor = [...new Set([...plan.waitedFor, ...refused])].filter((memberId) => !granted.includes(memberId));
+}
+
+/** A caller who waited for this member is not sent away because the member's last call is still clearing. */
+export function phoneFailed({ world }: Context, turn: Turn, how: LegEnding): void {
+  const clearing = how === 'busy' && turn.justFreed;
+  turn.justFreed = false;
+  turn.phone = clearing ? 'not_yet' : 'failed';
+  turn.redialAt = clearing ? world.now + CLEARING_MS : null;
 }

@@ -50,6 +50,10 @@ export interface Turn {
   startedAt: number;
   acknowledged: boolean;
   phone: 'not_yet' | 'dialled' | 'failed';
+  /** The member has only just left another call, so their line may not have cleared yet. */
+  justFreed: boolean;
+  /** When a phone that was still busy for that reason is dialled again. */
+  redialAt: number | null;
   /** `passed` may be rung again when the rotation comes round; `out` may not. */
   state: 'ringing' | 'passed' | 'out';
 }
@@ -64,6 +68,8 @@ export interface RingPlan {
   busy: string[];
   /** Members named in a claim that has not been answered yet. */
   asked: string[];
+  /** Members who were refused to this call and have not been rung since. */
+  waitedFor: string[];
 }
 
 /** The search for a leg to take a seat. Without a plan, its legs were started directly. */

@@ -19,7 +19,12 @@ export function membersHeld(flow: Flow): Set<string> {
   const sought = seatsOf(flow).flatMap(([, { hunt }]) =>
     hunt?.reason === 'return' ? [hunt.plan?.memberId] : (hunt?.plan?.asked ?? []),
   );
-  return new Set([...rung, ...sought, handingOver(flow)].filter((memberId) => typeof memberId === 'string'));
+  const redialled = seatsOf(flow)
+    .flatMap(([, { hunt }]) => hunt?.plan?.turns ?? [])
+    .flatMap(({ memberId, state, redialAt }) => (state === 'ringing' && redialAt !== null ? [memberId] : []));
+  return new Set(
+    [...rung, ...sought, ...redialled, handingOver(flow)].filter((memberId) => typeof memberId === 'string'),
+  );
 }
 
 export function membersOnCall(flow: Flow): Set<string> {
