@@ -1,18 +1,19 @@
 // Real Chromium against the engine alone, offering as the app does: no track yet, and no candidates.
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { connect, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { turnCredentials } from '@/server/calls/media-grant';
 import type { AppOffer, MediaEngine } from '@/server/media/contract';
 import { startMedia } from '@/server/media/engine';
 import { bindUdp } from '@/server/media/udp';
 import { CHROMIUM, openBrowser, pageHears, type TestBrowser } from '../support/browser';
-import { describeWith, findProgram } from '../support/programs';
+import { COTURN, startCoturn } from '../support/coturn';
+import { describeWith } from '../support/programs';
 import { TONES } from '../support/tone';
 import { bridge } from './plans';
-import { engineOptions, openCall, tempFolder } from './rig';
+import { engineOptions, openCall } from './rig';
 
 const { caller: CALLER, agent: AGENT, other: OTHER } = TONES;
 
@@ -50,28 +51,7 @@ async function throughNat(answer: string, loseEvery: number) {
   return answer.replace(` ${serverPort} typ`, ` ${socket.address().port} typ`);
 }
 
-async function startCoturn() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  const folder = tempFolder();
-  const flags = [
-    `-n --listening-ip=127.0.0.1 --relay-ip=127.0.0.1 --listening-port=${port} --no-udp --no-tls --no-dtls --no-cli`,
-    '--allow-loopback-peers --lt-cred-mech --user=app:secret --realm=example.com --relay-threads=1 --log-file=stdout',
-  ];
-  const files = [`--pidfile=${folder}/pid`, `--db=${folder}/db`];
-  const coturn = spawn(findProgram('turnserver')!, [...flags.join(' ').split(' '), ...files], { stdio: 'ignore' });
-  onTestFinished(() => void coturn.kill('SIGKILL'));
-  const isListening = async () => {
-    const socket = connect(port, '127.0.0.1');
-    return once(socket, 'connect').then(() => Boolean(socket.destroy()));
-  };
-  await expect.poll(isListening).toBe(true);
-  return { urls: `turn:127.0.0.1:${port}?transport=tcp`, username: 'app', credential: 'secret' };
-}
-
-describeWith({ ...CHROMIUM, turnserver: 'coturn' }, 'audio with Chromium', () => {
+describeWith({ ...CHROMIUM, ...COTURN }, 'audio with Chromium', () => {
   const site = createServer((_request, response) => response.setHeader('content-type', 'text/html').end(PAGE));
   let engine: MediaEngine;
   let browser: TestBrowser;
@@ -123,7 +103,9 @@ describeWith({ ...CHROMIUM, turnserver: 'coturn' }, 'audio with Chromium', () =>
   });
 
   test('with no UDP, audio passes through coturn over TCP', async () => {
-    const { page } = await talk('g711', { iceServers: [await startCoturn()], iceTransportPolicy: 'relay' });
+    const { TURN_URL, TURN_SECRET } = await startCoturn();
+    const relay = { urls: TURN_URL, ...turnCredentials(TURN_SECRET, 'app', Math.floor(Date.now() / 1000) + 600) };
+    const { page } = await talk('g711', { iceServers: [relay], iceTransportPolicy: 'relay' });
     expect(await run(page, 'statistic', 'local-candidate', 'relayProtocol')).toBe('tcp');
   });
 });

@@ -2,7 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { office } from '../calls/office';
-import { freePorts, launch, scratchFolder } from '../support/launch';
+import { COTURN, startCoturn } from '../support/coturn';
+import { freePorts, scratchFolder } from '../support/launch';
 import { startTestCarrier } from '../support/outside-phone';
 import { describeWith } from '../support/programs';
 import { startTestServer } from '../support/server';
@@ -62,15 +63,11 @@ test('it fails each service that is down, naming the setting and no password', a
   }
 });
 
-describeWith({ turnserver: 'coturn' }, 'doctor with coturn', () => {
+describeWith(COTURN, 'doctor with coturn', () => {
   test('it tells the right TURN secret from a wrong one', async () => {
-    const [port, folder] = [await freePorts(), scratchFolder('coturn')];
-    const flags =
-      '-n -L 127.0.0.1 -E 127.0.0.1 --no-tls --no-dtls --no-cli --use-auth-secret --static-auth-secret=right -r test -l stdout';
-    launch('turnserver', [...flags.split(' '), '-p', port, '--pidfile=pid', '--db=db'], folder);
-    const withSecret = async (TURN_SECRET) =>
-      (await diagnose({ TURN_URL: `turn:127.0.0.1:${port}?transport=tcp`, TURN_SECRET })).line('TURN');
-    expect(await Promise.all(['right', 'wrong'].map(withSecret))).toEqual([
+    const turn = await startCoturn({ udp: true });
+    const [right, wrong] = await Promise.all([diagnose(turn), diagnose({ ...turn, TURN_SECRET: 'wrong' })]);
+    expect([right.line('TURN'), wrong.line('TURN')]).toEqual([
       expect.stringMatching(/^ok/),
       expect.stringMatching(/^FAIL/),
     ]);

@@ -42,7 +42,7 @@ function microphoneFile(folder: string, hertz: number) {
 }
 
 /** Runs in the page before its own scripts, and taps each audio track that it receives. */
-const TAP = `(() => {
+export const TAP = `(() => {
   const taps = [];
   let context;
   window.testConnections = [];
@@ -91,6 +91,7 @@ export async function openBrowser({
   microphone = TONES.agent as number | false,
   website = true,
   ordinary = false,
+  moreFlags = [] as string[],
 } = {}) {
   if (website) await buildWebsite();
   const folder = mkdtempSync(join(tmpdir(), 'cloud-phone-browser-'));
@@ -101,7 +102,7 @@ export async function openBrowser({
   const browser = await chromium.launch({
     executablePath: findProgram('chromium'),
     ignoreDefaultArgs: ordinary,
-    args: [...flags, '--use-fake-device-for-media-stream', ...device],
+    args: [...flags, '--use-fake-device-for-media-stream', ...device, ...moreFlags],
   });
   /** Uncaught errors of every page. */
   const errors: string[] = [];

@@ -6,8 +6,8 @@ import { WebSocket } from 'ws';
 /** Tests read answers freely. */
 export type Json = any;
 
-export async function openSocket(url: string, greeting?: string | object) {
-  const socket = new WebSocket(`${url.replace(/^http/, 'ws')}/events`);
+export async function openSocket(url: string, greeting?: string | object, query = '') {
+  const socket = new WebSocket(`${url.replace(/^http/, 'ws')}/events${query}`);
   const events: Json[] = [];
   const taken = new Set<Json>();
   let lastId = 0;
