@@ -1,4 +1,5 @@
 // Writes live calls to the database behind their backs, in order, and closes those that a dead server left open.
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { eq, inArray, max, ne, sql } from 'drizzle-orm';
 import type { SavedDialog, Trunk } from '../carrier/sip/contract';
 import type { Platform } from '../platform';
@@ -13,6 +14,8 @@ const HEARTBEAT_MS = 2000;
 const SILENT_MS = 3 * HEARTBEAT_MS;
 const BATCH = 200;
 const RETRY_MS = 1000;
+/** A batch costs much the same whatever its size, so with several calls waiting it pays to let more gather. */
+const GATHER_MS = 50;
 
 export interface Entry {
   id: string;
@@ -64,7 +67,8 @@ export class Journal {
 
   private startWriting(): void {
     if (this.writing || this.retry || this.pending.size === 0) return;
-    this.writing = new Promise(setImmediate)
+    const isWorthWaiting = this.pending.size > 1 && this.pending.size < BATCH;
+    this.writing = (isWorthWaiting ? sleep(GATHER_MS) : nextTurn())
       .then(() => this.writeBatch())
       .finally(() => {
         this.writing = null;

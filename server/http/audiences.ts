@@ -1,12 +1,13 @@
 // This server's signed-in sockets, and the delivery of each event to those who may see it.
 import { type ServerEvent, SIGNED_OUT_CLOSE_CODE } from '@/shared/events';
-import { isInAudience } from '../access/visibility';
+import { isInAudience, oversees } from '../access/visibility';
 import type { Cluster } from '../cluster/contract';
 import type { Audience, Directory, Events } from '../platform';
 
 export interface Listener {
   deviceId: string;
-  send(text: string): void;
+  /** What can wait may be held for a moment and written together with what follows it. */
+  send(text: string, canWait: boolean): void;
   close(code: number, reason: string): void;
 }
 
@@ -28,7 +29,9 @@ export function trackAudiences(cluster: Cluster, directory: Directory): Audience
     for (const memberId of audience.to === 'members' ? new Set(audience.memberIds) : connected.keys()) {
       const member = office.members.get(memberId);
       if (!member || !isInAudience(member, audience, office)) continue;
-      for (const listener of connected.get(memberId) ?? []) listener.send(text);
+      // Each call tells the whole team twice, and only a dashboard or the member themselves shows that live.
+      const canWait = event.type === 'member.status' && event.member.id !== memberId && !oversees(member);
+      for (const listener of connected.get(memberId) ?? []) listener.send(text, canWait);
     }
   }
 

@@ -1,5 +1,6 @@
 // The WebSocket at /events: the greeting, the heartbeat, the limits, and requests made over it.
 import type { Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { z } from 'zod';
 import { endpoints, type Route } from '@/shared/api';
@@ -20,6 +21,8 @@ const SILENT_BEATS = 3;
 const MAX_MESSAGE_BYTES = 64 * 1024;
 const MAX_MESSAGES_PER_BEAT = 1000;
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
+/** Events that can wait are gathered for this long, since a write costs more than all else that an event does. */
+const GATHER_MS = 250;
 const MAX_APPS_PER_MEMBER = 100;
 // RFC 6455 section 7.4.1, and IANA's registry for 1013.
 const GOING_AWAY = 1001;
@@ -58,15 +61,32 @@ export interface SocketParts extends Pick<Platform, 'log' | 'clock'> {
 }
 
 /** Gives the function to call on each beat. */
-function attend(socket: WebSocket, { log, clock, directory, presence, audiences, dispatch, calls }: SocketParts) {
+function attend(socket: WebSocket, stream: Duplex, parts: SocketParts) {
+  const { log, clock, directory, presence, audiences, dispatch, calls } = parts;
+  let gathering: NodeJS.Timeout | undefined;
   let signedIn: Promise<string | undefined> | undefined;
   let departures: (() => void)[] = [];
   let silentBeats = 0;
   let messagesThisBeat = 0;
   const now = () => new Date(clock.now()).toISOString();
-  const sendText = (text: string) =>
-    socket.bufferedAmount > MAX_UNREAD_BYTES ? socket.terminate() : socket.send(text);
-  const send = (event: ServerEvent) => sendText(JSON.stringify(event));
+  const send = (event: ServerEvent) => sendText(JSON.stringify(event), false);
+
+  function sendText(text: string, canWait: boolean) {
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) return socket.terminate();
+    if (canWait && !gathering) {
+      stream.cork();
+      gathering = setTimeout(flush, GATHER_MS).unref();
+    }
+    socket.send(text);
+    if (!canWait) flush();
+  }
+
+  function flush() {
+    if (!gathering) return;
+    clearTimeout(gathering);
+    gathering = undefined;
+    stream.uncork();
+  }
 
   function leave() {
     const due = departures;
@@ -77,6 +97,7 @@ function attend(socket: WebSocket, { log, clock, directory, presence, audiences,
   /** Leaves at once, since a peer need not answer the close. */
   function close(code: number, reason: string) {
     socket.close(code, reason);
+    flush();
     leave();
   }
 
@@ -140,7 +161,7 @@ export function serveEvents(server: Server, parts: SocketParts): { close(): void
     if (request.url?.startsWith('/sandbox') && server.listenerCount('upgrade') > 1) return;
     sockets.handleUpgrade(request, stream, head, (socket) => {
       // A timer for each socket spreads the pings of thousands over the beat.
-      const heartbeat = setInterval(attend(socket, parts), BEAT_MS);
+      const heartbeat = setInterval(attend(socket, stream, parts), BEAT_MS);
       socket.on('close', () => clearInterval(heartbeat));
     });
   });
@@ -149,7 +170,7 @@ export function serveEvents(server: Server, parts: SocketParts): { close(): void
       sockets.close();
       for (const socket of sockets.clients) {
         socket.close(GOING_AWAY, 'The server is stopping');
-        setTimeout(() => socket.terminate(), 500).unref();
+        setTimeout(() => socket.terminate(), GATHER_MS + 250).unref();
       }
     },
   };

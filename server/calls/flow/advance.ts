@@ -5,6 +5,7 @@ import { STALL_MS } from '../../media/contract';
 import { checkKey, checkPickedUp, finishSolo, phoneCheckFailed, settleCheck, settleSolo } from './checks';
 import {
   type Context,
+  copyOf,
   due,
   holderOf,
   isFlowing,
@@ -37,7 +38,7 @@ export interface Outcome {
 }
 
 export function advance(flow: Flow, event: FlowEvent, world: World): Outcome {
-  const context: Context = { flow: structuredClone(flow), world, effects: [] };
+  const context: Context = { flow: copyOf(flow), world, effects: [] };
   handle(context, event);
   return settle(context);
 }

@@ -12,6 +12,15 @@ export interface Context {
 
 export const SECOND = 1000;
 
+/** A flow is plain data, which this copies several times faster than `structuredClone` does. */
+export function copyOf<Value>(value: Value): Value {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(copyOf) as Value;
+  const copy = { ...value };
+  for (const key in copy) copy[key] = copyOf(copy[key]);
+  return copy;
+}
+
 /** Whether the moment has come. If not, the flow will be woken for it; so a call never holds more than one timer. */
 export function due({ flow, world }: Context, at: number | null): boolean {
   if (at === null) return false;
