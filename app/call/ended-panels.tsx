@@ -68,7 +68,7 @@ export function WrapUpPanel({ callId, title, how }: OpenWrapUp) {
             small
             variant="plain"
             icon="person-add"
-            label="Add to contacts"
+            label="Save contact"
             onPress={() => navigate('ContactNew', { phone: unknown })}
           />
         )}

@@ -48,7 +48,7 @@ function Corners({ live }: { live: LiveCall }) {
       {remote?.startsWith('+') && (
         <IconButton
           icon={contact ? 'person' : 'person-add'}
-          label={contact ? 'Open contact' : 'Add to contacts'}
+          label={contact ? 'Open contact' : 'Save contact'}
           tone="neutral"
           onPress={showContact}
         />

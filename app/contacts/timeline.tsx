@@ -25,7 +25,7 @@ function Entry({ entry }: { entry: TimelineEntry }) {
       const { label, icon, tone } = markOf(call, me.id);
       const facts = [
         call.memberId && nameOf(call.memberId),
-        call.answeredAt && clockOf(call.durationSec),
+        call.answeredAt && call.endedAt && clockOf(call.durationSec),
         call.disposition,
       ];
       return (

@@ -20,9 +20,9 @@ export const STRATEGY_WORDS: Record<RingStrategy, { label: string; hint: string 
 };
 
 export const MODE_WORDS: Record<ForwardMode, { label: string; hint: string }> = {
-  app: { label: 'App', hint: 'Calls ring in the app only.' },
+  app: { label: 'App only', hint: 'Calls ring in the app only.' },
   app_then_phone: { label: 'App, then phone', hint: 'The app rings for 20 seconds, then the member’s own phone.' },
-  phone: { label: 'Own phone', hint: 'Calls go straight to the member’s own phone, which needs no internet.' },
+  phone: { label: 'Phone only', hint: 'Calls go straight to the member’s own phone, which needs no internet.' },
 };
 
 export const capabilitiesOf = ({ voice, sms }: AvailableNumber): string =>

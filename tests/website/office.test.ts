@@ -61,7 +61,7 @@ describeWith(CHROMIUM, 'the office on the website', () => {
 
     await page.getByRole('textbox', { name: 'Label' }).fill('Sales');
     await page.getByRole('radio', { name: 'Round-robin' }).click();
-    await page.getByRole('radio', { name: 'Own phone' }).click();
+    await page.getByRole('radio', { name: 'Phone only' }).click();
     await page.getByRole('switch', { name: /Record calls/ }).click();
     await saved({ label: 'Sales', ringStrategy: 'round_robin', forwardMode: 'phone', recording: true });
 
