@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 const APP = ['./app', './components', './hooks', './lib', './constants'];
 const FEATURES = ['accounts', 'calls', 'contacts', 'db', 'integrations', 'messages', 'numbers', 'push', 'stats'];
@@ -11,7 +11,7 @@ export default defineConfig([
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
-      ...typescript.configs.recommended.at(-1).rules,
+      ...typescript.recommended.at(-1).rules,
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       // The compiler checks these, and faster.
