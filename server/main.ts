@@ -137,6 +137,8 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   teardown.add(http);
   if (sandbox) teardown.add(sandbox.page);
   teardown.add(serveEvents(http.server, { log, clock, directory, presence, audiences, dispatch, calls }));
+  // Calls end while the sockets are still open, so that the apps are told.
+  teardown.add(calls);
 
   return {
     url,

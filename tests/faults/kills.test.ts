@@ -16,7 +16,7 @@ async function everyItem(client, path: string) {
   for (let cursor = ''; ;) {
     const page = await client.get(`${path}?limit=100${cursor && `&cursor=${encodeURIComponent(cursor)}`}`);
     items.push(...page.items);
-    if (!(cursor = page.nextCursor)) return items;
+    if (!(cursor = page.next)) return items;
   }
 }
 

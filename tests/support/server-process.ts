@@ -7,7 +7,7 @@ import { freePorts, launch, scratchFolder } from './launch';
 import { startPostgres } from './postgres';
 import { until } from './until';
 
-export const STOCK = ['+442079460100', '+442079460101', '+442079460102'];
+const STOCK = ['+442079460100', '+442079460101', '+442079460102'];
 
 export async function newPostgres() {
   const postgres = await startPostgres();
@@ -47,5 +47,3 @@ export async function startServerProcess(settings: Record<string, string>, wrapp
   };
   return server;
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -137,7 +137,11 @@ export class RoomHandle implements Room, HostedRoom {
       }
       leg.bound.checkpoint = pastUnreported(leg.bound.checkpoint, Math.min(leg.peer?.packetMs ?? FRAME_MS, FRAME_MS));
       child.request(id, { type: 'open_rtp_leg', legId, ...leg.bound }).then(
-        (bound) => bound || this.receive({ type: 'stalled', legId }),
+        (bound) => {
+          if (bound) return;
+          log.warn({ legId, port: leg.bound?.port }, 'could not restore a leg: another program took its port');
+          this.receive({ type: 'stalled', legId });
+        },
         (error: unknown) => log.warn({ err: error, legId }, 'could not restore a leg'),
       );
       if (leg.peer) this.command({ type: 'set_peer', legId, peer: leg.peer });
