@@ -1,5 +1,5 @@
 // How Expo builds the website and the phone apps. docs/phone-apps.md lists the build settings read here.
-import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const { APP_ID = 'com.example.cloudphone', APP_BUILD = '1', GOOGLE_SERVICES_FILE, APP_ALLOW_HTTP } = process.env;
@@ -9,7 +9,14 @@ const MICROPHONE = 'The microphone carries your voice during calls.';
 
 const permissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
-export default {
+/** expo-task-manager, which only Android uses, would add background fetch. */
+const withCallModesOnly: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plist) => {
+    plist.modResults.UIBackgroundModes = ['audio', 'voip'];
+    return plist;
+  });
+
+export default withCallModesOnly({
   name: 'Cloud Phone System',
   slug: 'cloud-phone-system',
   version,
@@ -17,7 +24,8 @@ export default {
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   web: { bundler: 'metro', output: 'single' },
-  experiments: { baseUrl: '/app' },
+  // Expo would put the website's prefix on a phone's asset paths too.
+  experiments: { baseUrl: process.env.WEBSITE_PATH },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: APP_BUILD,
@@ -69,4 +77,4 @@ export default {
       },
     ],
   ],
-} satisfies ExpoConfig;
+});

@@ -9,11 +9,17 @@ const project = (platform) => {
     transform: { ...transform, [scripts]: ['babel-jest', babel] },
     roots: ['<rootDir>/tests/phone-app'],
     testMatch: ['**/*.test.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^react-native-webrtc$': 'react-native-webrtc/src/index.ts' },
     setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/phone-app/native/install.ts'],
   };
 };
 
 // The app never stops its own timers, as it has no reason to on a phone.
-module.exports = { projects: ['ios', 'android'].map(project), globalSetup: './tests/phone-app/rig/global-setup.cjs', testTimeout: 120_000, maxWorkers: 2, forceExit: true };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: './tests/phone-app/rig/global-setup.cjs',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  forceExit: true,
+};

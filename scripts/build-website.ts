@@ -34,7 +34,14 @@ async function exportApp(): Promise<void> {
   await promisify(execFile)(process.execPath, expo, {
     cwd: packageFile(''),
     // The server's .env holds secrets that the app's build has no business reading.
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      WEBSITE_PATH: '/app',
+    },
   });
   await rm(join(DRAFT, 'metadata.json'), { force: true });
 }

@@ -100,12 +100,13 @@ export function hangUp(id: string): void {
   void leave(id, 'hung_up');
 }
 
-async function wish(id: string, control: 'muted' | 'held', on: boolean): Promise<void> {
+async function wish(id: string, control: 'muted' | 'held', on: boolean, interrupted = false): Promise<void> {
   const setWish = (value: boolean | undefined) =>
     changeCall(id, { wished: { ...trackedCall(id)?.wished, [control]: value } });
   const stillWished = () => isLive(id) && trackedCall(id)?.wished[control] === on;
   setWish(on);
-  const taken = await deliver(id, { action: control === 'muted' ? 'mute' : 'hold', on }, stillWished);
+  const body: Action = control === 'muted' ? { action: 'mute', on } : { action: 'hold', on, interrupted };
+  const taken = await deliver(id, body, stillWished);
   // Mute is the app's own doing and stands whatever the server says: nobody is heard against their will.
   const refusedHold = !taken && control === 'held';
   if (stillWished() && (refusedHold || trackedCall(id)?.live[control] === on)) setWish(undefined);
@@ -113,6 +114,8 @@ async function wish(id: string, control: 'muted' | 'held', on: boolean): Promise
 
 export const setMuted = (id: string, on: boolean): void => void wish(id, 'muted', on);
 export const setHeld = (id: string, on: boolean): void => void wish(id, 'held', on);
+/** The phone has given its audio to another call, or given it back. */
+export const setInterrupted = (id: string, on: boolean): void => void wish(id, 'held', on, on);
 
 let digitsSent: Promise<unknown> = Promise.resolve();
 

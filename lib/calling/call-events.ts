@@ -7,7 +7,7 @@ import { openWrapUp } from '@/lib/call-log/wrap-up';
 import { onEvent, probe, useConnection } from '@/lib/events/socket';
 import { flashError } from '@/lib/flash';
 import type { LiveCall } from '@/shared/live-call';
-import { accept, acknowledge, decline, hangUp, sendDigits, setHeld, setMuted } from './call-actions';
+import { accept, acknowledge, decline, hangUp, sendDigits, setInterrupted, setMuted } from './call-actions';
 import { holdGrant } from './call-link';
 import { discardDraft } from './draft';
 import { forgetCalls, reconcile, setAudioActive, takeView, trackedCall, trackedCalls } from './live-calls';
@@ -116,7 +116,7 @@ export function startCalling(): () => void {
       answer: (id) => carryOut(id, 'answer'),
       end: (id) => carryOut(id, 'end'),
       mute: setMuted,
-      hold: (id, on) => !(on && isMovingToPhone(id)) && setHeld(id, on),
+      hold: (id, on) => !(on && isMovingToPhone(id)) && setInterrupted(id, on),
       sendDigits,
       audioActive: setAudioActive,
       routeChanged: (route) => useCalling.setState({ route }),

@@ -61,11 +61,11 @@ async function takeAnswer({ id, requestId }: System.CallAnsweredEvent, requests:
 function takeHold({ id, isOnHold }: System.SetHeldActionEvent, requests: SystemRequests): void {
   const call = wantedOn(id);
   if (!call || isOnHold === (interrupted?.sessionId === id)) return;
-  const wasHeld = isOnHold ? heldCalls.has(call.id) : interrupted?.wasHeld;
+  const staysHeld = !isOnHold && interrupted?.wasHeld && heldCalls.has(call.id);
   interrupted = isOnHold ? { sessionId: id, wasHeld: heldCalls.has(call.id) } : null;
   // Android takes the audio away with no event of its own.
   requests.audioActive(!isOnHold);
-  if (!wasHeld) requests.hold(call.id, isOnHold);
+  if (!staysHeld) requests.hold(call.id, isOnHold);
 }
 
 function listen(requests: SystemRequests) {
@@ -136,7 +136,8 @@ export const systemCalls: SystemCalls = {
     const resumed = !held && heldCalls.delete(callId);
     if (held) heldCalls.add(callId);
     const sessionId = interrupted?.sessionId;
-    if (resumed && sessionId && sessionId === wanted.get(callId)?.sessionId) inTurn(() => System.setHeld(sessionId, false));
+    if (resumed && sessionId && sessionId === wanted.get(callId)?.sessionId)
+      inTurn(() => System.setHeld(sessionId, false));
     update(callId, { muted });
   },
   reportEnded(callId, how) {

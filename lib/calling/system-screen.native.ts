@@ -67,7 +67,12 @@ async function open(call: WantedCall, requests: SystemRequests): Promise<void> {
     if (call.awaitsPush || call.asked !== 'nothing') return;
     call.asked = 'ring';
     // Do Not Disturb refuses this, and the call can still be accepted in the app.
-    return System.reportIncomingCall({ eventId: newKey(), serverCallId: call.id, hasVideo: false, caller: partyOf(call) });
+    return System.reportIncomingCall({
+      eventId: newKey(),
+      serverCallId: call.id,
+      hasVideo: false,
+      caller: partyOf(call),
+    });
   }
   if (call.asked === 'carry') return;
   call.asked = 'carry';
@@ -86,7 +91,8 @@ async function advance(call: WantedCall, session: System.CallSession): Promise<v
   if (call.stage === 'ringing') {
     call.asked = 'ring';
     // Answered on the system's screen with no microphone: it must not look as if the member were on the call.
-    if (session.status !== 'ringing' && useMicrophone.getState().problem) await System.reportCallEnded(session.id, 'failed');
+    if (session.status !== 'ringing' && useMicrophone.getState().problem)
+      await System.reportCallEnded(session.id, 'failed');
     return;
   }
   const answeredInApp = call.asked !== 'carry' && session.status === 'ringing';

@@ -28,7 +28,8 @@ const callAction = z.discriminatedUnion('action', [
   z.object({ action: z.literal('decline') }),
   z.object({ action: z.literal('hangup') }),
   z.object({ action: z.literal('mute'), on }),
-  z.object({ action: z.literal('hold'), on }),
+  /** `interrupted`: the phone has given its audio to another call, so the app will send none for a while. */
+  z.object({ action: z.literal('hold'), on, interrupted: z.boolean().optional() }),
   z.object({
     action: z.literal('dtmf'),
     digits: z.string().regex(/^[0-9A-D*#]{1,32}$/, 'Send 1 to 32 of 0-9, *, # and A-D.'),

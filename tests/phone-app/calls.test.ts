@@ -104,7 +104,9 @@ test('a decline on the system screen reaches the server', async () => {
   callScreen.end();
   await eventually(async () => expect(await liveCall()).toBeUndefined());
   const [{ id }] = (await world.api('agent', 'get', '/calls')).items;
-  await eventually(async () => expect(JSON.stringify(await world.api('agent', 'get', `/calls/${id}`))).toMatch(/declined/));
+  await eventually(async () =>
+    expect(JSON.stringify(await world.api('agent', 'get', `/calls/${id}`))).toMatch(/declined/),
+  );
 });
 
 test('a call answered elsewhere stops ringing, and so does a late push for it', async () => {

@@ -24,7 +24,13 @@ export async function eventually<Found>(check: () => Found | Promise<Found>): Pr
   }
 }
 
-const shown = () => screen.queryAllByText(/./).map(({ props }) => [props.children].flat().filter((part) => typeof part === 'string').join(''));
+const shown = () =>
+  screen.queryAllByText(/./).map(({ props }) =>
+    [props.children]
+      .flat()
+      .filter((part) => typeof part === 'string')
+      .join(''),
+  );
 
 /** The last match, which is the one on top. */
 const find = (what: Words, query: () => any[]) =>
@@ -46,7 +52,7 @@ export async function launch() {
   Dimensions.set({ window: size, screen: size });
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   await import('@/index');
-  render(createElement(register.mock.calls[0]![1]()));
+  render(createElement(register.mock.lastCall![1]()));
 }
 
 export async function signIn({ email, password }: { email: string; password: string }) {

@@ -48,6 +48,7 @@ export const emptySeat = (): Seat => ({
   holding: false,
   choosing: false,
   lostAt: null,
+  interruptedAt: null,
   poorNetwork: false,
 });
 

@@ -109,6 +109,7 @@ function control(context: Context, seated: Seated, action: Control, clientId: st
     case 'hold':
       if (context.flow.answeredAt === null)
         return refuse(context, 'not_connected', 'The call has not been answered yet.');
+      seated.seat.interruptedAt = action.on && action.interrupted ? context.world.now : null;
       return setHold(context, seated, action.on);
     case 'dtmf':
       return sendDigits(context, seated.holder, action.digits);

@@ -22,6 +22,8 @@ import type { Hunt, Leg, Seat, SeatName } from './state';
 export const RESCUE_AFTER_MS = 5 * SECOND;
 /** How long after an app's last packet the other party is kept waiting for it. */
 export const LOST_FOR_MS = 30 * SECOND;
+/** How long an app may be silent while its phone is on another call. */
+const INTERRUPTED_FOR_MS = 600 * SECOND;
 
 const UNPLACED: Partial<Record<LegEnding, CallEnding>> = { blocked: 'blocked', unreachable: 'carrier_failure' };
 
@@ -119,7 +121,8 @@ export function watchHolder(context: Context, name: SeatName, seat: Seat, holder
     return carryOnWithout(context, name, memberId);
   }
   if (holder.kind !== 'app' || flow.answeredAt === null) return;
-  if (isFlowing(flow, holder)) {
+  const excused = seat.interruptedAt !== null && !due(context, seat.interruptedAt + INTERRUPTED_FOR_MS);
+  if (excused || isFlowing(flow, holder)) {
     if (seat.lostAt === null) return;
     seat.lostAt = null;
     note(context, { type: 'restored', memberId });

@@ -92,6 +92,8 @@ export interface Seat {
   choosing: boolean;
   /** When the holder's app last sent audio, if it has stopped. */
   lostAt: number | null;
+  /** When the holder's phone gave its audio to another call, until the hold ends. */
+  interruptedAt: number | null;
   poorNetwork: boolean;
 }
 

@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 import { nativeEvents } from './events';
 
 const ios = Platform.OS === 'ios';
-const { addListener, emit } = nativeEvents(['onCallAnswered', 'onAudioSessionActivated', ...(ios ? ['onCallEnded'] : [])]);
+const { addListener, emit } = nativeEvents([
+  'onCallAnswered',
+  'onAudioSessionActivated',
+  ...(ios ? ['onCallEnded'] : []),
+]);
 const answers = new Map<string, string>();
 const find = (id: string) => callScreen.sessions.find((session) => session.id === id);
 const route = (portType: string) => ({ inputs: [], outputs: [{ portType }] });

@@ -3,6 +3,7 @@ export function nativeEvents(kept: string[] = []) {
   const listeners = new Set<{ name: string; hear(body: unknown): void }>();
   const waiting = new Map<string, unknown>();
   return {
+    removeListeners() {},
     addListener(name: string, hear: (body: any) => void) {
       const listener = { name, hear };
       listeners.add(listener);

@@ -6,16 +6,18 @@ import { callModule } from './call-screen';
 import { systemModules } from './system';
 import { microphone, webRtcModule } from './webrtc';
 
-const modules: Record<string, object> = { ...systemModules, ExpoCallKitTelecom: callModule };
+const modules: Record<string, object | null> = { ...systemModules, ExpoGo: null, ExpoCallKitTelecom: callModule };
 const core = jest.requireMock<any>('expo-modules-core');
 for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const otherwise = core[lookUp];
-  core[lookUp] = (name: string) => modules[name] ?? otherwise(name);
+  core[lookUp] = (name: string) => (name in modules ? modules[name] : otherwise(name));
 }
 
 NativeModules.WebRTCModule = webRtcModule;
 PermissionsAndroid.request = async () => (microphone.allowed ? 'granted' : 'denied');
 AppState.currentState = 'active';
+// The app changes by itself as the server speaks, which no `act` can wrap.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 // By its path, since the package's name leads a phone to its browser stub.
 globalThis.WebSocket = jest.requireActual<any>('../../../node_modules/ws/index.js');
 
@@ -23,7 +25,10 @@ jest.mock('axios', () => jest.requireActual('../../../node_modules/axios/dist/no
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('react-native-safe-area-context', () => jest.requireActual<any>('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<any>('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
   return {

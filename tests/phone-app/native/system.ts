@@ -49,6 +49,7 @@ export const systemModules = {
   },
   ExpoNotificationPresenter: { dismissAllNotificationsAsync: nothing },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: nothing },
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationsHandlerModule: nativeEvents(),
   ExpoBackgroundNotificationTasksModule: { registerTaskAsync: nothing },
   NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },

@@ -2,7 +2,9 @@
 import { fork } from 'node:child_process';
 import type { World } from './world';
 
-type Remote = { [Name in keyof World]: (...values: Parameters<World[Name]>) => Promise<Awaited<ReturnType<World[Name]>>> };
+type Remote = {
+  [Name in keyof World]: (...values: Parameters<World[Name]>) => Promise<Awaited<ReturnType<World[Name]>>>;
+};
 
 const child = fork('tests/phone-app/rig/world.ts', { execArgv: ['--import', 'tsx'] });
 const waiting = new Map<number, { resolve(result: unknown): void; reject(error: Error): void }>();
