@@ -34,6 +34,7 @@ export type AudioRoute = 'earpiece' | 'speaker' | 'bluetooth' | 'headset';
 export interface SystemCalls {
   /** Listens until the returned function is called. */
   start(requests: SystemRequests): () => void;
+  /** Repeated if the caller gets a name while it rings. */
   reportIncoming(call: SystemCall): void;
   /** Also for a call that moves here, or that this app takes up again after a restart. */
   reportOutgoing(call: SystemCall): void;

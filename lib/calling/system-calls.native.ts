@@ -6,7 +6,10 @@ import { after } from '@/lib/timers/after';
 import type { AudioRoute, SystemCall, SystemCalls, SystemEnding, SystemRequests } from './system-calls-contract';
 import { callIdOf, endings, inTurn, isEcho, settle, wanted, type WantedCall, wantedOn } from './system-screen.native';
 
+/** iOS must show every push, so ringing ahead of one that is on its way would ring twice. */
 const PUSH_WAIT_MS = 1500;
+/** The server matches the contact just after it starts ringing, and the system's screen can't be changed later. */
+const NAME_WAIT_MS = 700;
 
 const REASONS: Record<SystemEnding, System.CallEndedReason> = {
   // The system's own way to hang up would come back as a request to hang up.
@@ -29,8 +32,16 @@ function update(callId?: string, change?: Partial<WantedCall>): void {
   if (requests) inTurn(() => settle(requests));
 }
 
-function want(call: SystemCall, stage: WantedCall['stage'], awaitsPush = false): void {
-  wanted.set(call.id, { ...call, stage, awaitsPush, muted: false, asked: 'nothing', sessionId: null });
+function want(call: SystemCall, stage: WantedCall['stage'], waiting = false): void {
+  wanted.set(call.id, {
+    ...call,
+    stage,
+    waiting,
+    muted: false,
+    agreedMuted: false,
+    asked: 'nothing',
+    sessionId: null,
+  });
   update();
 }
 
@@ -92,7 +103,9 @@ function listen(requests: SystemRequests) {
     }),
     System.addSetMutedActionListener(({ id, isMuted }) => {
       const call = wantedOn(id);
-      if (!isEcho(isMuted) && call && call.muted !== isMuted) requests.mute(call.id, isMuted);
+      if (isEcho(isMuted) || !call) return;
+      call.agreedMuted = isMuted;
+      if (call.muted !== isMuted) requests.mute(call.id, isMuted);
     }),
     System.addSetHeldActionListener((event) => takeHold(event, requests)),
     System.addDTMFListener(({ id, digits }) => {
@@ -125,8 +138,9 @@ export const systemCalls: SystemCalls = {
   },
   reportIncoming(call) {
     const { wakeable } = useNotices.getState();
-    want(call, 'ringing', wakeable);
-    if (wakeable) after(PUSH_WAIT_MS, () => update(call.id, { awaitsPush: false }));
+    if (wanted.has(call.id)) return update(call.id, call);
+    want(call, 'ringing', true);
+    after(wakeable ? PUSH_WAIT_MS : NAME_WAIT_MS, () => update(call.id, { waiting: false }));
   },
   reportOutgoing: (call) => want(call, 'joining'),
   reportAccepted: (callId) => update(callId, { stage: 'joining' }),

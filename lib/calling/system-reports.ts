@@ -40,7 +40,8 @@ export function reportChanges(calls: AppCall[], previous: AppCall[]): void {
   }
   for (const [id, call] of now) {
     const was = before.get(id);
-    if (!was && call.role === 'ringing') systemCalls.reportIncoming(describe(call.live));
+    const isNews = !was || titleOf(was.live) !== titleOf(call.live);
+    if (isNews && call.role === 'ringing') systemCalls.reportIncoming(describe(call.live));
     if (!was && call.role === 'here') systemCalls.reportOutgoing(describe(call.live));
     if (was?.role === 'ringing' && call.role === 'here') systemCalls.reportAccepted(id);
     if (isConnected(call) && !isConnected(was)) systemCalls.reportConnected(id);

@@ -11,8 +11,10 @@ import type { SystemCall, SystemRequests } from './system-calls-contract';
 export interface WantedCall extends SystemCall {
   stage: 'ringing' | 'joining' | 'connected';
   muted: boolean;
-  /** The push for this ring is on its way. iOS must show every one, so ringing ahead of it would ring twice. */
-  awaitsPush: boolean;
+  /** The last mute that both sides knew of. The session's own flag changes before the app hears of a press. */
+  agreedMuted: boolean;
+  /** The ring is kept from the system for a moment. */
+  waiting: boolean;
   /** How far the system has been asked to go. It is not asked twice, whether or not it agreed. */
   asked: 'nothing' | 'ring' | 'carry';
   sessionId: string | null;
@@ -64,7 +66,7 @@ const partyOf = ({ id, remote, title, detail }: SystemCall): System.CallParticip
 
 async function open(call: WantedCall, requests: SystemRequests): Promise<void> {
   if (call.stage === 'ringing') {
-    if (call.awaitsPush || call.asked !== 'nothing') return;
+    if (call.waiting || call.asked !== 'nothing') return;
     call.asked = 'ring';
     // Do Not Disturb refuses this, and the call can still be accepted in the app.
     return System.reportIncomingCall({
@@ -101,7 +103,9 @@ async function advance(call: WantedCall, session: System.CallSession): Promise<v
   if (call.stage === 'connected' && session.origin !== 'incoming' && session.status === 'connecting') {
     await System.reportOutgoingCallConnected(session.id);
   }
-  if (session.isMuted !== call.muted) await showMuted(session.id, call.muted);
+  if (call.agreedMuted === call.muted) return;
+  call.agreedMuted = call.muted;
+  await showMuted(session.id, call.muted);
 }
 
 /** Takes one step towards what is wanted. The system's news of that step brings on the next. */

@@ -27,7 +27,7 @@ test('acceptance check 7: stars and a note given after a call show on the call a
   await eventually(async () => expect(await calls()).toMatchObject([{ rating: 4 }]));
 
   await openPath(`/app/contacts/${contact.id}`);
-  await sees('Delete contact');
+  await labelled('Delete contact');
   await sees('Wants a quote');
   await openPath(`/app/calls/${(await calls())[0].id}`);
   await sees('Call back');

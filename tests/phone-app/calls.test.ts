@@ -1,5 +1,5 @@
 // Calls on a phone: the app's own screens and the system's call screen, with a tone heard at each end.
-import { afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeAll, beforeEach, expect, test } from '@jest/globals';
 import { Linking, Platform } from 'react-native';
 import { callScreen } from './native/call-screen';
 import { system } from './native/system';
@@ -154,7 +154,6 @@ test('with permissions denied, calling is blocked with a way to the settings, an
 });
 
 test("an emergency number goes to the phone's own dialler, also when offline", async () => {
-  jest.mocked(Linking.openURL).mockResolvedValue(true);
   await world.setOnline(false);
   await dial('999');
   await eventually(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:999'));

@@ -3,7 +3,8 @@ export function nativeEvents(kept: string[] = []) {
   const listeners = new Set<{ name: string; hear(body: unknown): void }>();
   const waiting = new Map<string, unknown>();
   return {
-    removeListeners() {},
+    // Without a name, Expo takes a module for one of the old kind, whose events travel another way.
+    __expo_module_name__: 'stand-in',
     addListener(name: string, hear: (body: any) => void) {
       const listener = { name, hear };
       listeners.add(listener);

@@ -1,6 +1,6 @@
 // Puts the stand-ins where native code would be, so that the libraries' own JavaScript runs above them.
 import { afterAll, jest } from '@jest/globals';
-import { AppState, NativeModules, PermissionsAndroid } from 'react-native';
+import { AppState, Linking, NativeModules, PermissionsAndroid } from 'react-native';
 import { endWorld } from '../rig/remote';
 import { callModule } from './call-screen';
 import { systemModules } from './system';
@@ -19,7 +19,16 @@ AppState.currentState = 'active';
 // The app changes by itself as the server speaks, which no `act` can wrap.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 // By its path, since the package's name leads a phone to its browser stub.
-globalThis.WebSocket = jest.requireActual<any>('../../../node_modules/ws/index.js');
+const NodeSocket = jest.requireActual<any>('../../../node_modules/ws/index.js');
+// A phone's socket only closes on an error, where Node's throws unless something listens.
+globalThis.WebSocket = class extends NodeSocket {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => {});
+  }
+} as any;
+Linking.openSettings = jest.fn(async () => {});
+Linking.openURL = jest.fn(async () => {});
 
 jest.mock('axios', () => jest.requireActual('../../../node_modules/axios/dist/node/axios.cjs'));
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,4 +1,4 @@
-// Stands in for the native modules of notifications, background tasks and the keychain.
+// Stands in for the native modules of notifications, background tasks, playback and the keychain.
 import { Platform } from 'react-native';
 import { nativeEvents } from './events';
 
@@ -54,5 +54,7 @@ export const systemModules = {
   ExpoBackgroundNotificationTasksModule: { registerTaskAsync: nothing },
   NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
   ExpoTaskManager: { ...tasks, EVENT_NAME: 'task', notifyTaskFinishedAsync: nothing },
+  ExponentAV: nativeEvents(),
+  ExpoVideoView: {},
   CallTask: { start: async (name: string) => system.headlessTasks.push(name) },
 };
