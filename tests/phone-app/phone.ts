@@ -1,7 +1,7 @@
 // Starts the app from its real entry point, and uses it as a member would.
-import { jest } from '@jest/globals';
+import { afterAll, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { createElement } from 'react';
 import { AppRegistry, Dimensions } from 'react-native';
 import { world } from './rig/remote';
@@ -11,7 +11,7 @@ export { screen };
 const WAIT_MS = 30_000;
 type Words = string | RegExp;
 
-configure({ asyncUtilTimeout: WAIT_MS });
+afterAll(cleanup);
 
 /** Polls outside React's `act`, since the app changes by itself as the server speaks. */
 export async function eventually<Found>(check: () => Found | Promise<Found>): Promise<Found> {
