@@ -1,5 +1,5 @@
 // The built `cloud-phone` in a process group of its own, on a real trunk, for tests that kill or starve it.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { packageFile } from '@/server/paths';
@@ -39,10 +39,6 @@ export async function startServerProcess(settings: Record<string, string>, wrapp
       const { pid, exited } = server.process;
       process.kill(whom === 'the parent' ? pid : -pid, 'SIGKILL');
       await exited;
-    },
-    mediaPids() {
-      const { pid } = server.process;
-      return readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').trim().split(' ').map(Number);
     },
   };
   return server;
