@@ -11,7 +11,7 @@ import { Tag } from '@/components/tag';
 import { useWide } from '@/hooks/use-layout';
 import { useOnline } from '@/hooks/use-workspace';
 import { type Finding, testAudio, useAudioFindings } from '@/lib/calling/audio-test';
-import { claimTelLinks, SHORTCUTS } from '@/lib/calling/shortcuts';
+import { SHORTCUTS } from '@/lib/calling/shortcuts';
 
 const FindingRow = ({ title, finding }: { title: string; finding: Finding | undefined }) => (
   <SettingRow
@@ -41,14 +41,6 @@ export function AudioScreen() {
       <Button label="Test my audio" icon="headset" disabled={!online} onPress={() => void testAudio()} />
       <Group title="This device">
         <NotificationSetup />
-        {claimTelLinks && (
-          <SettingRow
-            icon="link"
-            title="Open phone links here"
-            subtitle="Numbers on other sites will open in the dialer."
-            onPress={claimTelLinks}
-          />
-        )}
       </Group>
       {wide && SHORTCUTS.length > 0 && (
         <Group title="Keyboard shortcuts">

@@ -25,7 +25,8 @@ export function CallControls({ call, size, keypad, onKeypad }: CallControlsProps
   const { forwardPhone } = useMe();
   const settled = isSettled(live);
   const close = () => setSheet(null);
-  if (live.phase === 'transferring') return null;
+  // Nobody is at the other end of a greeting, so there is only Hang up, which saves it.
+  if (live.phase === 'transferring' || live.kind === 'greeting') return null;
 
   const toPhone = () =>
     forwardPhone ? moveToPhone(live.id) : flashError('Verify your own phone in Profile, and calls can move to it.');

@@ -12,7 +12,7 @@ import { Loaded } from '@/components/states';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useApi, useChange } from '@/hooks/use-api';
-import { useMembers, useNumbers, useOnline } from '@/hooks/use-workspace';
+import { useMembers, useOnline } from '@/hooks/use-workspace';
 import { placeCall } from '@/lib/calling/place-call';
 import { STAGE_LOOKS } from '@/lib/contacts/stages';
 import { flash, flashError } from '@/lib/flash';
@@ -20,16 +20,15 @@ import { goBack, navigate } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import type { Contact } from '@/shared/model';
 import { showNumber } from '@/shared/phone';
+import { MessageButton } from './message-button';
 import { Timeline } from './timeline';
 
 function Details({ contact: { name, company, email, phones, tags, stage, ownerId } }: { contact: Contact }) {
   const online = useOnline();
   const { nameOf } = useMembers();
-  const canText = useNumbers().mine.some(({ sms }) => sms);
   const [first] = phones;
   const call = (remote: string) =>
     ({ icon: 'call', tone: 'success', disabled: !online, onPress: () => void placeCall({ remote }) }) as const;
-  const text = (remote: string) => ({ icon: 'chat', onPress: () => navigate('NewMessage', { remote }) }) as const;
   const mail = (address: string) =>
     void openURL(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`).catch(flashError);
   return (
@@ -56,7 +55,7 @@ function Details({ contact: { name, company, email, phones, tags, stage, ownerId
       {first && (
         <View style={styles.actions}>
           <Button label="Call" style={styles.action} {...call(first)} />
-          {canText && <Button variant="tinted" label="Message" style={styles.action} {...text(first)} />}
+          <MessageButton remote={first} />
         </View>
       )}
       <Group>
@@ -70,7 +69,7 @@ function Details({ contact: { name, company, email, phones, tags, stage, ownerId
             actions={
               phones.length > 1 && (
                 <>
-                  {canText && <IconButton label={`Message ${showNumber(phone)}`} {...text(phone)} />}
+                  <MessageButton compact remote={phone} />
                   <IconButton label={`Call ${showNumber(phone)}`} {...call(phone)} />
                 </>
               )

@@ -86,7 +86,7 @@ export function NewMessageScreen({ remote = '' }: ScreenProps<'NewMessage'>) {
     />
   );
   return (
-    <Screen title="New message" scroll footer={line && <Composer draftName="new" onSend={send} />}>
+    <Screen title="New message" scroll footer={line && <Composer draftName={`new ${remote}`} onSend={send} />}>
       <Loaded query={query}>{() => (line ? form : none)}</Loaded>
     </Screen>
   );

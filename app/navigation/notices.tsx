@@ -48,7 +48,7 @@ export function Notices() {
     <Banner
       tone="violet"
       icon="science"
-      message="Sandbox: no real phone is reached."
+      message="Sandbox: no real calls."
       action={{ label: 'Open sandbox', onPress: openSandbox }}
       onDismiss={() => useSandboxNotice.setState({ dismissed: true })}
     />

@@ -89,7 +89,7 @@ export function ProfileScreen() {
         <SettingRow
           icon="headset"
           title="Audio"
-          subtitle="Microphone, speaker and Test my audio"
+          subtitle="Microphone, speaker and a test call"
           onPress={() => navigate('Audio')}
         />
       </Group>

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useServer } from '@/hooks/use-workspace';
 import { serverUrl } from '@/lib/api/server-address';
+import { claimTelLinks } from '@/lib/calling/shortcuts';
 
 const LOOPBACK = /^https?:\/\/(localhost|127\.|\[::1\])/;
 
@@ -38,12 +39,12 @@ export function WebsiteExtras() {
         subtitle="Point it at this server"
         onPress={() => setOpen(true)}
       />
-      {'registerProtocolHandler' in navigator && (
+      {claimTelLinks && (
         <SettingRow
           icon="link"
           title="Open phone links here"
           subtitle="A number clicked on another site opens in the dialer."
-          onPress={() => navigator.registerProtocolHandler('tel', '/app/dialer?number=%s')}
+          onPress={claimTelLinks}
         />
       )}
       <Sheet title="Connect the phone app" open={open} onClose={() => setOpen(false)}>

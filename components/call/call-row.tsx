@@ -47,7 +47,7 @@ export function CallRow({ call, timeOnly, ...row }: CallRowProps) {
           <Text variant="detail" numberOfLines={1} style={styles.facts}>
             {facts.filter(Boolean).join(' · ')}
           </Text>
-          {call.recordingUrl && <Icon name="fiber-manual-record" size={10} color="danger" />}
+          {call.recordingUrl && <Icon name="mic" size={13} />}
         </View>
       }
       right={

@@ -1,5 +1,4 @@
 // Turning notifications on: a banner that offers it, and a settings row that says how things stand.
-import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { SettingRow } from '@/components/setting-row';
 import { flashError } from '@/lib/flash';
@@ -9,16 +8,15 @@ import { push } from '@/lib/notifications/push';
 const ask = () => void push.ask().catch(flashError);
 
 export function NotificationOffer() {
-  const unasked = useNotices(({ permission }) => permission === 'unasked');
-  const [dismissed, setDismissed] = useState(false);
-  if (!unasked || dismissed) return null;
+  const offered = useNotices(({ permission, offerDismissed }) => permission === 'unasked' && !offerDismissed);
+  if (!offered) return null;
   return (
     <Banner
       tone="primary"
       icon="notifications"
       message="Ring even when the app is out of sight."
       action={{ label: 'Turn on', onPress: ask }}
-      onDismiss={() => setDismissed(true)}
+      onDismiss={() => useNotices.setState({ offerDismissed: true })}
     />
   );
 }

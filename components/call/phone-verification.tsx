@@ -7,7 +7,7 @@ import { Field } from '@/components/field';
 import { Text } from '@/components/text';
 import { useChange } from '@/hooks/use-api';
 import { useTheme } from '@/hooks/use-theme';
-import { useMe } from '@/hooks/use-workspace';
+import { useMe, useServer } from '@/hooks/use-workspace';
 import { PHONE_VERDICTS, useReachChecks } from '@/lib/own-phone/reach-checks';
 import { showNumber } from '@/shared/phone';
 
@@ -15,6 +15,7 @@ import { showNumber } from '@/shared/phone';
 export function PhoneVerification({ memberId }: { memberId?: string }) {
   const { primary } = useTheme();
   const me = useMe();
+  const sandbox = useServer()?.sandbox;
   const [forwardPhone, setForwardPhone] = useState('');
   const own = useChange('POST /me/phone', { form: true });
   const other = useChange('POST /members/:id/phone', { form: true });
@@ -54,7 +55,11 @@ export function PhoneVerification({ memberId }: { memberId?: string }) {
     <View style={styles.stack}>
       <Field
         label="Own phone number"
-        hint="A mobile or a landline. Start with + if it is in another country."
+        hint={
+          sandbox
+            ? 'No real phone rings in the sandbox. Enter the number of a phone on its page, and answer there.'
+            : 'A mobile or a landline. Start with + if it is in another country.'
+        }
         inputMode="tel"
         autoComplete={id ? 'off' : 'tel'}
         value={forwardPhone}

@@ -11,6 +11,8 @@ interface Notices {
   wakeable: boolean;
   /** The warning about blocked notifications was put away, until the next start. */
   warningDismissed: boolean;
+  /** The same, for the offer to turn them on. */
+  offerDismissed: boolean;
   missed: PushNotice | null;
   emergency: string | null;
 }
@@ -19,6 +21,7 @@ export const NO_NOTICES: Notices = {
   permission: null,
   wakeable: false,
   warningDismissed: false,
+  offerDismissed: false,
   missed: null,
   emergency: null,
 };

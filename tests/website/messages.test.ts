@@ -147,6 +147,24 @@ describeWith(CHROMIUM, 'messages and integrations on the website', () => {
     120_000,
   );
 
+  test('Message on a contact starts a conversation, and afterwards opens it', async () => {
+    const { admin } = await server.team({ agents: 0 });
+    await buyNumber(admin);
+    const contact = await admin.post('/contacts', { name: 'Customer A', phones: [CUSTOMER] });
+    const page = await visit(admin, `/app/contacts/${contact.id}`, 390);
+    await button(page, 'Message').click();
+    await composer(page).fill('Your order leaves today.');
+    await composer(page).press('Enter');
+    await sees(page, 'Delivered');
+
+    const history = page.waitForResponse(/\/threads\?remote=/);
+    await page.goto(`${server.url}/app/contacts/${contact.id}`);
+    await history;
+    await sees(page, 'Text sent');
+    await button(page, 'Message').click();
+    await sees(page, 'Delivered');
+  });
+
   test('a number without SMS has no composer', async () => {
     const { admin } = await server.team({ agents: 0 });
     const number = await buyNumber(admin, {}, { type: 'tollfree', sms: false });
