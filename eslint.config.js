@@ -39,6 +39,8 @@ export default defineConfig([
     },
     settings: { 'import/resolver': { typescript: true } },
   },
+  // That rule is for code that Metro bundles; this file runs in Node.
+  { files: ['app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     files: ['tests/**', 'bench/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-explicit-any': 'off' },
