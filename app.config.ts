@@ -2,8 +2,9 @@
 import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const { APP_ID = 'com.example.cloudphone', APP_BUILD = '1', GOOGLE_SERVICES_FILE, APP_ALLOW_HTTP } = process.env;
-const allowHttp = APP_ALLOW_HTTP === 'true';
+const APP_ID = process.env.APP_ID ?? 'com.example.cloudphone';
+const APP_BUILD = process.env.APP_BUILD ?? '1';
+const allowHttp = process.env.APP_ALLOW_HTTP === 'true';
 const BLUE = '#0057FF';
 const MICROPHONE = 'The microphone carries your voice during calls.';
 
@@ -38,7 +39,7 @@ export default withCallModesOnly({
   android: {
     package: APP_ID,
     versionCode: Number(APP_BUILD),
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BLUE },
     // The stored cache holds customers' calls and texts.
     allowBackup: false,

@@ -14,6 +14,7 @@ for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
 }
 
 NativeModules.WebRTCModule = webRtcModule;
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) NativeModules[`RNC${picker}Picker`] = {};
 PermissionsAndroid.request = async () => (microphone.allowed ? 'granted' : 'denied');
 AppState.currentState = 'active';
 // The app changes by itself as the server speaks, which no `act` can wrap.
