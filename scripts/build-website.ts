@@ -5,7 +5,7 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { packageFile } from '../server/paths';
 
@@ -17,6 +17,9 @@ const WEBSITE = packageFile('dist/web');
 const DRAFT = packageFile('dist/web-draft');
 const STAMP = 'build-id.txt';
 const COMPRESSIBLE = /\.(js|html|css|ttf|svg|webmanifest)$/;
+
+/** The top level would take over twice as long, for files about 2% smaller. */
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 const filesIn = (path: string): string[] =>
   statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
@@ -64,7 +67,7 @@ async function addServiceWorker(id: string): Promise<void> {
 /** Browsers ask for Brotli only over HTTPS and on loopback. */
 async function compress(file: string): Promise<void> {
   const content = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, BROTLI));
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
 }
 

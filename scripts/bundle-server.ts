@@ -17,6 +17,8 @@ export async function bundleServer(): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
+    // What only some commands and settings need is loaded only then.
+    splitting: true,
     packages: 'external',
     sourcemap: true,
   });

@@ -3,7 +3,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseEnv } from 'node:util';
-import { backup, restore } from './backup/archive';
 import { BackupError } from './backup/load';
 import { createLog } from './log';
 import { startServer } from './main';
@@ -57,7 +56,8 @@ async function copyData(command: 'backup' | 'restore', [file, ...extra]: string[
     console.error(`Usage: cloud-phone ${command} FILE`);
     return 2;
   }
-  await { backup, restore }[command](loadSettings(), createLog('warn'), file);
+  const archive = await import('./backup/archive');
+  await archive[command](loadSettings(), createLog('warn'), file);
   console.log(command === 'backup' ? `Wrote ${file}. It holds secrets: keep it private.` : `Restored ${file}.`);
   return 0;
 }

@@ -9,7 +9,6 @@ import { startCalls } from './calls';
 import { openTrunk, trunkOptions } from './carrier/sip/trunk';
 import { openStock } from './carrier/stock';
 import { type Clock, systemClock } from './clock';
-import { joinCluster } from './cluster/redis';
 import { singleServer } from './cluster/single';
 import { startContacts } from './contacts';
 import type { EmbeddedStore } from './db/embedded';
@@ -35,7 +34,6 @@ import { mediaOptions, startMedia } from './media/engine';
 import { startNumbers } from './numbers';
 import type { NumberSupply } from './numbers/supply';
 import { startMessages } from './messages';
-import { serveMetrics } from './operations/metrics';
 import { packageFile } from './paths';
 import type { Mail, Platform } from './platform';
 import { startPush } from './push';
@@ -70,7 +68,9 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const keyFor = await loadKeys(db);
   const name = keyFor('cluster name').toString('hex', 0, 6);
   const cluster = teardown.add(
-    settings.REDIS_URL ? await joinCluster({ url: settings.REDIS_URL, name, clock, log }) : singleServer(clock),
+    settings.REDIS_URL
+      ? await (await import('./cluster/redis')).joinCluster({ url: settings.REDIS_URL, name, clock, log })
+      : singleServer(clock),
   );
   const directory = teardown.add(await loadDirectory({ settings, db, cluster, log }));
   const audiences = trackAudiences(cluster, directory);
@@ -115,7 +115,12 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
     }),
   );
 
-  if (settings.METRICS_PORT) teardown.add(await serveMetrics(settings.METRICS_PORT, { calls, callLog, trunk, media }));
+  if (settings.METRICS_PORT)
+    teardown.add(
+      await (
+        await import('./operations/metrics')
+      ).serveMetrics(settings.METRICS_PORT, { calls, callLog, trunk, media }),
+    );
 
   const handlers: Handlers<Endpoints> = {
     ...accounts.handlers,

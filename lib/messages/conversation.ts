@@ -1,5 +1,8 @@
 // Merges the server's texts with this device's queue, and words what the screens show of them.
-import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import type { Message, MessageState, PhoneNumber, Thread } from '@/shared/model';
 import { isE164 } from '@/shared/phone';
 import { MAX_CHARACTERS, splitText, textProblem, tidyText } from '@/shared/sms';
