@@ -28,9 +28,13 @@ export function searchColumns(contact: Pick<Contact, 'name' | 'company' | 'email
 
 const containing = (text: string) => like(contacts.searchText, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
 
+/** One or two letters must begin a word: the trigram index can't find them anywhere else, and most names hold them. */
+const holding = (word: string) =>
+  /^[a-z]{1,2}$/.test(word) ? or(like(contacts.searchText, `${word}%`), containing(` ${word}`)) : containing(word);
+
 function matching(search: string, country: string): SQL | undefined {
   const words = [...new Set(fold(search).split(' '))].filter(Boolean).slice(0, MOST_WORDS);
-  const asText = and(...words.map(containing));
+  const asText = and(...words.map(holding));
   const read = readNumber(search, country);
   const typed = plainDigits(search);
   const spellings = 'e164' in read ? [digitsOf(read.e164)] : [];

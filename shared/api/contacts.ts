@@ -26,7 +26,7 @@ const contactFields = z.object({
 
 export const contactEndpoints = {
   'GET /contacts': {
-    summary: 'List or search contacts',
+    summary: 'List or search contacts. One or two letters are looked for at the start of a word',
     access: 'member',
     query: paging.extend({ search: z.string().max(200).optional() }),
     reply: pageOf(contactRecord),

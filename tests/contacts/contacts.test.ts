@@ -109,6 +109,7 @@ test('search ignores case, accents and the spelling of a number', async () => {
     'cafe',
     'STRASSE café',
     'ost',
+    'ca st',
     '%',
     'orders@',
     'wholesale',
@@ -121,7 +122,7 @@ test('search ignores case, accents and the spelling of a number', async () => {
   ]) {
     expect(await found(search), search).toEqual([id]);
   }
-  for (const search of ['_', '\\', "cafe' or 1=1", '0208']) expect(await found(search), search).toEqual([]);
+  for (const search of ['af', '_', '\\', "cafe' or 1=1", '0208']) expect(await found(search), search).toEqual([]);
 });
 
 test('the list runs in order of name across pages', async () => {

@@ -2,10 +2,10 @@
 import { launch } from 'puppeteer-core';
 import { expect, onTestFinished, test } from 'vitest';
 import { eventually, office } from '../calls/office';
-import { pageHears, TAP } from '../support/browser';
+import { TAP } from '../support/browser';
 import { describeWith, findProgram } from '../support/programs';
 import { PASSWORD, startTestServer } from '../support/server';
-import { TONES } from '../support/tone';
+import { hasTone, TONES } from '../support/tone';
 import { buildWebsite } from '../support/website';
 
 const PREFERENCES = {
@@ -23,6 +23,17 @@ const PREFERENCES = {
   'network.proxy.ssl_port': 9,
   'network.proxy.failover_direct': false,
 };
+
+/** With no sound card Firefox never runs an AudioContext, so what the page plays is recorded and decoded. */
+const RECORD_A_SECOND = `(async () => {
+  const { srcObject } = [...document.querySelectorAll('audio')].find((audio) => !audio.muted && !audio.paused);
+  const recorder = new MediaRecorder(srcObject);
+  recorder.start();
+  setTimeout(() => recorder.stop(), 1000);
+  const { data } = await new Promise((done) => (recorder.ondataavailable = done));
+  const audio = await new OfflineAudioContext(1, 8000, 8000).decodeAudioData(await data.arrayBuffer());
+  return Array.from(audio.getChannelData(0), (sample) => Math.round(sample * 32767));
+})()`;
 
 describeWith({ 'firefox-esr': 'firefox-esr' }, 'Firefox', () => {
   test('takes a call with audio both ways', { timeout: 300_000 }, async () => {
@@ -46,6 +57,8 @@ describeWith({ 'firefox-esr': 'firefox-esr' }, 'Firefox', () => {
     await eventually(async () => expect((await a.get('/me')).appReachable).toBe(true), 60_000);
     const caller = await phone().dial(number.e164);
     await labelled('Accept').click();
-    await Promise.all([caller.hears(TONES.agent), pageHears(page as any, TONES.caller)]);
+    await caller.hears(TONES.agent);
+    const heard = async () => Int16Array.from((await page.evaluate(RECORD_A_SECOND)) as number[]);
+    await eventually(async () => expect(hasTone(await heard(), TONES.caller)).toBe(true));
   });
 });
