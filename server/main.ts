@@ -63,7 +63,13 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const publicUrl = given.PUBLIC_URL === localUrl(given.HOST, given.PORT) ? url : given.PUBLIC_URL;
   const settings = { ...given, PORT: http.port, PUBLIC_URL: publicUrl };
 
-  const { db, pool } = teardown.add(await openDatabase(settings, log, overrides.store));
+  // The two slowest parts start side by side. Both are waited for, so that one's failure still closes the other.
+  const slowest = [
+    openDatabase(settings, log, overrides.store).then((opened) => teardown.add(opened)),
+    startMedia(mediaOptions(settings, log)).then((started) => teardown.add(started)),
+  ] as const;
+  await Promise.allSettled(slowest);
+  const [{ db, pool }, media] = await Promise.all(slowest);
   if (!settings.DATABASE_URL) teardown.add(await offerDumps(settings.DATA_DIR, pool, log));
   const keyFor = await loadKeys(db);
   const name = keyFor('cluster name').toString('hex', 0, 6);
@@ -78,7 +84,6 @@ async function assemble(given: Settings, overrides: Overrides, log: Logger, tear
   const jobs = teardown.add(await startJobs(pool, log));
   const pages: RequestHandler[] = [website(overrides.websiteFolder ?? packageFile('dist/web'))];
 
-  const media = teardown.add(await startMedia(mediaOptions(settings, log)));
   const trunk = teardown.add(await openTrunk({ ...trunkOptions(settings), log, clock }));
   const sandbox = settings.sandbox
     ? teardown.add(await startSandbox({ log, db, directory }, { trunk, media, server: http.server }))
