@@ -2,7 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { ringPush } from '@/server/push/payloads';
-import { office } from '../calls/office';
+import { office, talk } from '../calls/office';
 import { CHROMIUM, openBrowser } from '../support/browser';
 import { COTURN, startCoturn } from '../support/coturn';
 import { describeWith } from '../support/programs';
@@ -69,6 +69,21 @@ describeWith(CHROMIUM, 'an agent at the website', () => {
     const shown = `navigator.serviceWorker.getRegistration('/app/').then((worker) => worker.getNotifications())
       .then((all) => all.map(({ actions }) => actions.map(({ title }) => title)))`;
     await expect.poll(() => page.evaluate(shown)).toEqual([['Accept', 'Decline']]);
+  });
+
+  test("acceptance check 4: with the mode set to phone and data off, the agent's own phone rings", async () => {
+    const { page, server, a, ownPhone, phone, number } = await atDesk({ width: 390 });
+    const own = await ownPhone(a);
+    await page.goto(`${server.url}/app/own-phone`);
+    await page.getByText('Phone only', { exact: true }).click();
+    await expect.poll(async () => (await a.get('/me')).forwardMode).toBe('phone');
+    await page.context().setOffline(true);
+    await page.close();
+    await expect.poll(async () => (await a.get('/me')).appReachable, { timeout: 30_000 }).toBe(false);
+    const caller = await phone().dial(number.e164);
+    const leg = (await own.rings()).answer();
+    await leg.press('1');
+    await talk(caller, TONES.caller, leg, TONES.other);
   });
 
   test('blocked notifications get a warning', async () => {
